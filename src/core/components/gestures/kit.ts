@@ -1,0 +1,2 @@
+export { SortableScroll } from './sortable-scroll';
+export { SpringSheet } from './spring-sheet';

@@ -1,0 +1,41 @@
+import { type ReactNode, useRef } from 'react';
+
+import { motion } from '../../theme/tokens';
+import { Dimming, type DimmingProps } from './_dimming';
+
+interface Props extends Omit<DimmingProps, 'onPress'> {
+  /** Leave it out only for a surface that repeats a named control inside it. */
+  readonly label?: string;
+  readonly onPress: () => void;
+}
+
+/** Every control. It dims when pressed, and a double tap counts once. */
+export function Tappable({
+  label,
+  role = 'button',
+  onPress,
+  ...rest
+}: Props): ReactNode {
+  const pressedAt = useRef(-Infinity);
+  const isNamed = label !== undefined;
+  const isHarmlessTwice = role === 'tab' || role === 'radio';
+
+  function press(): void {
+    const now = performance.now();
+    if (!isHarmlessTwice && now - pressedAt.current < motion.doubleTapMs)
+      return;
+    pressedAt.current = now;
+    onPress();
+  }
+
+  return (
+    <Dimming
+      {...rest}
+      accessible={isNamed}
+      tabIndex={isNamed ? 0 : -1}
+      role={isNamed ? role : undefined}
+      aria-label={label}
+      onPress={press}
+    />
+  );
+}

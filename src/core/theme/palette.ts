@@ -1,0 +1,62 @@
+const light = {
+  ground: '#F3F2F8',
+  glow: '#CBE7D4',
+  card: '#FFFFFF',
+  raised: '#FFFFFF',
+  slab: 'rgba(255,255,255,0.55)',
+  frost: 'rgba(255,255,255,0.88)',
+  wash: 'rgba(0,0,0,0.065)',
+  edge: 'rgba(0,0,0,0.14)',
+  shadow: 'rgba(20,30,25,0.14)',
+  text: '#000000',
+  quiet: '#5F5F66',
+  outline: '#86868B',
+  solid: '#1C1C1F',
+  onSolid: '#FFFFFF',
+  brand: '#53C46C',
+  onBrand: '#06240F',
+  brandInk: '#146C30',
+  tint: '#CFEED6',
+  halo: 'rgba(83,196,108,0.16)',
+  on: '#22A447',
+  knob: '#FFFFFF',
+  link: '#0A5FD6',
+  chosen: '#0772FF',
+  onChosen: '#FFFFFF',
+  onBright: '#000000',
+  cautionFill: '#FFF1D6',
+  cautionHalo: 'rgba(246,174,45,0.16)',
+  caution: '#7A4A00',
+  dangerFill: '#FFE5E2',
+  danger: '#B3261E',
+};
+
+export type Palette = Readonly<typeof light>;
+export type Tone = keyof Palette;
+export type Scheme = 'light' | 'dark';
+
+const dark: Palette = {
+  ...light,
+  ground: '#0B0B0D',
+  glow: '#1D3825',
+  card: '#1C1C1F',
+  raised: '#46464C',
+  slab: 'rgba(255,255,255,0.08)',
+  frost: 'rgba(34,34,38,0.92)',
+  wash: 'rgba(255,255,255,0.1)',
+  edge: 'rgba(255,255,255,0.16)',
+  shadow: 'rgba(0,0,0,0.5)',
+  text: '#FFFFFF',
+  quiet: '#A5A5AD',
+  solid: '#EDEDF0',
+  onSolid: '#000000',
+  brandInk: '#6FDC88',
+  tint: '#284631',
+  link: '#6DB0FF',
+  cautionFill: '#3A2C10',
+  caution: '#FFCE73',
+  dangerFill: '#40201D',
+  danger: '#FF9C94',
+};
+
+export const PALETTES: Readonly<Record<Scheme, Palette>> = { light, dark };

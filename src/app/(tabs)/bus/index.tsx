@@ -1,0 +1,1 @@
+export { BusHomeScreen as default } from '@/features/bus/presentation/screens/bus-home';

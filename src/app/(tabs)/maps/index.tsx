@@ -1,0 +1,1 @@
+export { MapsTabScreen as default } from '@/features/map/presentation/screens/map';

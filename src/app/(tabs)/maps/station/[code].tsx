@@ -1,0 +1,1 @@
+export { StationDetailScreen as default } from '@/features/rail/presentation/screens/station-detail';

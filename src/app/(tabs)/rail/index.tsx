@@ -1,0 +1,1 @@
+export { RailHomeScreen as default } from '@/features/rail/presentation/screens/rail-home';

@@ -1,0 +1,1 @@
+export { ToLastTab as default } from '@/wiring/app-tabs';

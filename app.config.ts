@@ -45,7 +45,8 @@ const config: ExpoConfig = {
           'Curbclock uses your location to show the bus stops and station entrances near you. It never leaves your phone.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown. expo-location links Core Motion, so Apple wants a reason.
+        motionUsagePermission: 'Curbclock does not use motion data.',
       },
     ],
     [

@@ -1,8 +1,9 @@
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { BackHandler, Pressable, StyleSheet } from 'react-native';
 
+import { onAndroidBack } from '../components/android-back';
 import { EmptyState } from '../components/empty-state';
 import { Page } from '../components/page';
 import { useCore } from '../core-module';
@@ -10,6 +11,7 @@ import { text } from '../i18n/en';
 
 export function PausedScreen(): ReactNode {
   const { resume } = useCore().activity;
+  useEffect(() => onAndroidBack(() => BackHandler.exitApp()), []);
   return (
     <Pressable
       accessible={false}

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import {
+  KeyboardAvoidingView,
   Platform,
   ScrollView,
   type ScrollViewProps,
@@ -51,7 +52,11 @@ export function PageFrame({
   const lead = header ? <View style={flow.stack}>{header}</View> : null;
 
   return (
-    <View style={[styles.page, { paddingTop }]}>
+    <KeyboardAvoidingView
+      // Edge to edge, Android no longer shrinks the window for its keyboard.
+      behavior={Platform.OS === 'android' ? 'padding' : undefined}
+      style={[styles.page, { paddingTop }]}
+    >
       <LinearGradient
         colors={[colours.glow, colours.ground]}
         style={styles.glow}
@@ -76,7 +81,12 @@ export function PageFrame({
         },
         isPinned ? null : lead
       )}
-    </View>
+      <LinearGradient
+        colors={[`${colours.ground}00`, colours.ground]}
+        locations={[0, 0.7]}
+        style={[styles.fade, { height: paddingBottom }]}
+      />
+    </KeyboardAvoidingView>
   );
 }
 
@@ -119,6 +129,13 @@ const useStyles = themedStyles((colours) => ({
     left: 0,
     right: 0,
     height: GLOW_HEIGHT,
+  },
+  fade: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
   },
   pinned: { paddingBottom: gap.m, zIndex: 1 },
   scroller: {

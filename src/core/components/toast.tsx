@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Platform,
+  StyleSheet,
+} from 'react-native';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { flow } from '../theme/flow';
@@ -15,6 +20,8 @@ interface ToastAction {
 }
 
 export function showToast(message: string, action?: ToastAction): void {
+  // The library lifts a toast above the keyboard on iOS only.
+  if (Platform.OS === 'android') Keyboard.dismiss();
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'info',
@@ -39,6 +46,8 @@ function drawToast({
       {action && (
         <Tappable
           label={action.label}
+          // Or the toast's own swipe takes any tap that moves two points.
+          cancelable={false}
           style={[flow.centre, styles.action]}
           onPress={() => {
             hide();

@@ -1,6 +1,5 @@
 import { type ReactNode, useCallback, useMemo } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
@@ -37,29 +36,27 @@ export function SortableScroll<Item>(props: Props<Item>): ReactNode {
   );
 
   return (
-    <GestureHandlerRootView>
-      <Animated.ScrollView {...props.scroll} ref={scroller}>
-        {props.top}
-        <DragHandleContext value={asHandle}>
-          <Sortable.Grid
-            {...LIFT}
-            customHandle
-            columns={1}
-            rowGap={gap.m}
-            data={data}
-            keyExtractor={props.idOf}
-            renderItem={renderCell}
-            scrollableRef={scroller}
-            dragActivationDelay={0}
-            enableActiveItemSnap={false}
-            overDrag="vertical"
-            itemEntering={null}
-            itemsLayoutTransitionMode="reorder"
-            onDragStart={hapticTick}
-            onDragEnd={({ key, toIndex }) => props.onMove(key, toIndex)}
-          />
-        </DragHandleContext>
-      </Animated.ScrollView>
-    </GestureHandlerRootView>
+    <Animated.ScrollView {...props.scroll} ref={scroller}>
+      {props.top}
+      <DragHandleContext value={asHandle}>
+        <Sortable.Grid
+          {...LIFT}
+          customHandle
+          columns={1}
+          rowGap={gap.m}
+          data={data}
+          keyExtractor={props.idOf}
+          renderItem={renderCell}
+          scrollableRef={scroller}
+          dragActivationDelay={0}
+          enableActiveItemSnap={false}
+          overDrag="vertical"
+          itemEntering={null}
+          itemsLayoutTransitionMode="reorder"
+          onDragStart={hapticTick}
+          onDragEnd={({ key, toIndex }) => props.onMove(key, toIndex)}
+        />
+      </DragHandleContext>
+    </Animated.ScrollView>
   );
 }

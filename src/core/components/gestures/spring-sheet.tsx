@@ -11,7 +11,6 @@ import {
   useRef,
 } from 'react';
 import { type FlatListProps, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { text } from '../../i18n/en';
 import { flow } from '../../theme/flow';
@@ -69,7 +68,7 @@ export function SpringSheet<Item>({ ref, ...props }: Props<Item>): ReactNode {
   }));
 
   return (
-    <GestureHandlerRootView style={[StyleSheet.absoluteFill, flow.porous]}>
+    <View style={[StyleSheet.absoluteFill, flow.porous]}>
       <BottomSheet
         ref={sheet}
         accessible={false}
@@ -87,7 +86,7 @@ export function SpringSheet<Item>({ ref, ...props }: Props<Item>): ReactNode {
         {props.title}
         <BottomSheetFlatList {...props.list} />
       </BottomSheet>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
 import { type ReactNode, useRef } from 'react';
+import { Platform } from 'react-native';
 
 import { motion } from '../../theme/tokens';
 import { Dimming, type DimmingProps } from './_dimming';
@@ -20,6 +21,9 @@ export function Tappable({
   const isNamed = label !== undefined;
   const isHarmlessTwice = role === 'tab' || role === 'radio';
 
+  // VoiceOver has no trait for a tab, and would not call it a control.
+  const spokenRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
+
   function press(): void {
     const now = performance.now();
     if (!isHarmlessTwice && now - pressedAt.current < motion.doubleTapMs)
@@ -33,7 +37,7 @@ export function Tappable({
       {...rest}
       accessible={isNamed}
       tabIndex={isNamed ? 0 : -1}
-      role={isNamed ? role : undefined}
+      role={isNamed ? spokenRole : undefined}
       aria-label={label}
       onPress={press}
     />

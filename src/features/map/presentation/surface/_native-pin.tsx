@@ -34,7 +34,6 @@ interface Props extends Pin {
 export const NativePin = memo(function NativePin({
   id,
   kind,
-  label,
   lat,
   lon,
   onPress,
@@ -43,7 +42,6 @@ export const NativePin = memo(function NativePin({
   return (
     <Marker
       testID={`pin-${id}`}
-      accessibilityLabel={label}
       coordinate={{ latitude: lat, longitude: lon }}
       anchor={CENTRE}
       image={usesImage ? IMAGES[kind] : undefined}

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { useIsFocused } from 'expo-router';
 import {
   type ReactNode,
   useCallback,
@@ -14,7 +15,7 @@ import { movedBy, offsetFrom } from '@/core/location/geo';
 import { useTheme } from '@/core/theme/theme';
 import { radius } from '@/core/theme/tokens';
 
-import type { Viewpoint } from '../../domain/viewpoint';
+import { isSameView, type Viewpoint } from '../../domain/viewpoint';
 import { NativePin } from './_native-pin';
 import { GLIDE_MS, type SurfaceProps } from './contract';
 
@@ -58,19 +59,28 @@ function toViewpoint(region: Region, width: number): Viewpoint {
   return { centre, scale: east / width };
 }
 
-export function MapSurface(props: SurfaceProps): ReactNode {
-  const { goal, pins, circle, clear, onPinPress } = props;
+interface Props extends SurfaceProps {
+  /** The goal, or where the rider has taken the camera since. */
+  readonly wanted: Viewpoint;
+}
+
+function NativeMap(props: Props): ReactNode {
+  const { goal, wanted, pins, circle, clear, onPinPress } = props;
   const { colours } = useTheme();
   const map = useRef<MapView>(null);
   const pinPressedAt = useRef(-Infinity);
-  const [initialRegion] = useState(() => toRegion(goal, clear.width));
+  const [initialRegion] = useState(() => toRegion(wanted, clear.width));
+  const shown = useRef(wanted);
   const [isReady, setReady] = useState(false);
 
-  const glide = useEffectEvent((to: Viewpoint) =>
-    map.current?.animateToRegion(toRegion(to, clear.width), GLIDE_MS)
-  );
+  const glide = useEffectEvent(() => {
+    // After a glide that goes nowhere, Apple Maps would not report the next pan.
+    if (isSameView(wanted, shown.current)) return;
+    shown.current = wanted;
+    map.current?.animateToRegion(toRegion(wanted, clear.width), GLIDE_MS);
+  });
   useEffect(() => {
-    if (isReady) glide(goal);
+    if (isReady) glide();
   }, [isReady, goal]);
 
   const pressPin = useCallback(
@@ -85,6 +95,9 @@ export function MapSurface(props: SurfaceProps): ReactNode {
     <MapView
       ref={map}
       testID="map"
+      // A native marker cannot be given a name. The sheet lists the same places.
+      accessibilityElementsHidden
+      importantForAccessibility="no-hide-descendants"
       style={{
         ...clear,
         position: 'absolute',
@@ -104,7 +117,9 @@ export function MapSurface(props: SurfaceProps): ReactNode {
       onMapReady={() => setReady(true)}
       onRegionChangeStart={props.onMoveStart}
       onRegionChangeComplete={(region) => {
-        if (isReady) props.onRest(toViewpoint(region, clear.width));
+        if (!isReady) return;
+        shown.current = toViewpoint(region, clear.width);
+        props.onRest(shown.current);
       }}
       onPress={() => {
         if (performance.now() - pinPressedAt.current > ECHO_MS)
@@ -124,5 +139,23 @@ export function MapSurface(props: SurfaceProps): ReactNode {
         <NativePin key={`${pin.id} ${pin.kind}`} {...pin} onPress={pressPin} />
       ))}
     </MapView>
+  );
+}
+
+export function MapSurface(props: SurfaceProps): ReactNode {
+  const { goal } = props;
+  const [rest, setRest] = useState({ goal, view: goal });
+
+  // On Android each return to a hidden map would start a further renderer.
+  if (!useIsFocused() && Platform.OS === 'android') return null;
+  return (
+    <NativeMap
+      {...props}
+      wanted={rest.goal === goal ? rest.view : goal}
+      onRest={(view) => {
+        setRest({ goal, view });
+        props.onRest(view);
+      }}
+    />
   );
 }

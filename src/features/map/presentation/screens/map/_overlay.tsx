@@ -1,14 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useCallback } from 'react';
-import {
-  BackHandler,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { onAndroidBack } from '@/core/components/android-back';
 import { Frost } from '@/core/components/frost';
 import { useTopSpace } from '@/core/components/page';
 import { text } from '@/core/i18n/en';
@@ -48,14 +43,10 @@ export function Overlay({
     clear.height / 2 - lowerBy + PIN_LOOKS.chosenStop.size / 2 + gap.s;
 
   useFocusEffect(
-    useCallback(() => {
-      if (!hasCallout || Platform.OS !== 'android') return;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        onDismiss();
-        return true;
-      });
-      return () => listener.remove();
-    }, [hasCallout, onDismiss])
+    useCallback(
+      () => (hasCallout ? onAndroidBack(onDismiss) : undefined),
+      [hasCallout, onDismiss]
+    )
   );
 
   return (

@@ -1,6 +1,8 @@
 import { spellingsOf } from './street-words';
 
 const JOINERS = new Set(['and', 'at', 'the', 'stop', 'route']);
+/** Riders add these, and the agency's names may or may not have them. */
+const EXTRAS = new Set(['bus', 'id', 'metro', 'metrobus', 'number', 'station']);
 const ORDINAL = '(?:st|nd|rd|th)';
 /** From this length, a typed word may span the gaps in a name: "lenfant". */
 const SPANS_GAPS_FROM = 3;
@@ -18,13 +20,15 @@ export function squash(typed: string): string {
 
 export interface SearchWord {
   readonly word: string;
+  /** False for a word that a name may lack and still be what was meant. */
+  readonly isNeeded: boolean;
   /** Matches a name that has this word, in any of its spellings. */
   readonly whole: RegExp;
   /** Also matches a name with a word that only begins so. */
   readonly begun: RegExp;
 }
 
-function searchWord(word: string): SearchWord {
+function searchWord(word: string, isNeeded: boolean): SearchWord {
   const pattern = (form: string): string =>
     /^\d+$/.test(form)
       ? `${form}${ORDINAL}?`
@@ -32,6 +36,7 @@ function searchWord(word: string): SearchWord {
   const whole = `\\b(?:${spellingsOf(word).map(pattern).join('|')})\\b`;
   return {
     word,
+    isNeeded,
     whole: new RegExp(whole, 'i'),
     begun: new RegExp(`${whole}|\\b${pattern(word)}`, 'i'),
   };
@@ -46,5 +51,9 @@ export function searchWords(typed: string): SearchWord[] {
     .split(/[^a-z0-9]+/)
     .filter(Boolean);
   const meaningful = words.filter((word) => !JOINERS.has(word));
-  return (meaningful.length > 0 ? meaningful : words).map(searchWord);
+  const kept = meaningful.length > 0 ? meaningful : words;
+  const hasOnlyExtras = kept.every((word) => EXTRAS.has(word));
+  return kept.map((word) =>
+    searchWord(word, hasOnlyExtras || !EXTRAS.has(word))
+  );
 }

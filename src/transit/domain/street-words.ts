@@ -3,18 +3,19 @@ const FAMILIES = [
   'Avenue av ave',
   'Boulevard bl blvd',
   'Center ctr centre',
-  'Circle cir',
+  'Circle cir cr',
   'Court ct',
   'Drive dr',
   'Fort ft',
   'Heights hts hgts',
-  'Highway hwy',
+  'Highway hw hwy',
   'Hospital hosp',
   'Lane ln',
+  'Massachusetts massachusets',
   'Mount mt',
   'Northeast ne',
   'Northwest nw',
-  'Parkway pkwy',
+  'Parkway pkwy pw',
   'Pike pk',
   'Place pl',
   'Plaza plz',
@@ -25,6 +26,7 @@ const FAMILIES = [
   'Station sta stn',
   'Street st saint',
   'Terrace ter terr',
+  'Trail tr trl',
   'Turnpike tpk tpke',
   'Way wy',
 ].map((family) => family.split(' '));
@@ -35,18 +37,30 @@ const BY_FORM = new Map(
   )
 );
 
-/** A lone letter is also a street, so these work in one direction only. */
-const ONE_WAY = new Map([
-  ['north', ['north', 'n']],
-  ['south', ['south', 's']],
-  ['east', ['east', 'e']],
-  ['west', ['west', 'w']],
-  ['eye', ['eye', 'i']],
-  ['mlk', ['mlk', 'ml']],
-  ['martin', ['martin', 'ml', 'mlk']],
-  ['luther', ['luther', 'ml', 'mlk']],
-  ['first', ['first', '1']],
-]);
+const ORDINALS =
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth';
+
+/** What a rider types, then what else it finds. Not the reverse: N is a street. */
+const ONE_WAY = new Map(
+  [
+    'north n',
+    'south s',
+    'east e',
+    'west w',
+    'eye i',
+    'mlk ml',
+    'martin ml mlk',
+    'luther ml mlk',
+    'streets st',
+    'sts st',
+    'nh newhampshire',
+    'nj newjersey',
+    'ny newyork',
+    'pa pennsylvania',
+    'ri rhodeisland',
+    ...ORDINALS.split(' ').map((word, index) => `${word} ${index + 1}`),
+  ].map((forms) => [forms.split(' ')[0], forms.split(' ')])
+);
 
 /** Every spelling of a lower-case word, itself included. */
 export function spellingsOf(word: string): readonly string[] {

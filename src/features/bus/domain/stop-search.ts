@@ -25,7 +25,8 @@ export function searchStops(
     };
   });
   if (words.length === 0) return [];
-  const asOne = words.map(({ code }) => code).join('');
+  const needed = words.filter(({ isNeeded }) => isNeeded);
+  const asOne = needed.map(({ code }) => code).join('');
   const byCode: BusStop[] = [];
   const whole: BusStop[] = [];
   const begun: BusStop[] = [];
@@ -35,7 +36,7 @@ export function searchStops(
     if (stopId === asOne || routes.includes(asOne)) {
       byCode.push(stop);
     } else if (
-      words.every(
+      needed.every(
         (word) =>
           word.begun.test(name) ||
           (word.isStopNumber && stopId.startsWith(word.code)) ||

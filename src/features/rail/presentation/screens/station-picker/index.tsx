@@ -9,7 +9,7 @@ import { TitleSlab } from '@/core/components/title-slab';
 import { Words } from '@/core/components/words';
 import { links } from '@/transit/presentation/links';
 
-import { searchStations } from '../../../domain/stations';
+import { searchStations } from '../../../domain/station-search';
 import { railText } from '../../en';
 import { useNetwork, useTableRefresh } from '../../rail-context';
 import { StationRow } from './_station-row';

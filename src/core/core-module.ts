@@ -11,6 +11,8 @@ export interface CoreModule {
   readonly refresh: RefreshEngine;
   readonly settings: Stored<Settings>;
   readonly lastTab: Stored<string>;
+  /** Reads what a first screen needs and is not yet read. It never rejects. */
+  readonly load: () => Promise<unknown>;
   /** True when the data does not come from the real service. */
   readonly isDemo: boolean;
 }

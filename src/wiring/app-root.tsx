@@ -24,7 +24,7 @@ export function AppRoot(): ReactNode {
   const isReady = useAppFonts() && isLoaded;
 
   useEffect(() => {
-    void app.load().then(() => setLoaded(true));
+    void app.core.load().then(() => setLoaded(true));
     return followDevice(app.core);
   }, [app]);
 

@@ -28,7 +28,6 @@ const drawTabBar = ({ state, navigation }: BottomTabBarProps): ReactNode => (
 );
 
 export function AppTabs(): ReactNode {
-  const { lastTab } = useCore();
   return (
     <Tabs
       backBehavior="history"
@@ -36,11 +35,7 @@ export function AppTabs(): ReactNode {
       tabBar={drawTabBar}
     >
       {TABS.map(({ name }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          listeners={{ focus: () => lastTab.set(name) }}
-        />
+        <Tabs.Screen key={name} name={name} />
       ))}
     </Tabs>
   );

@@ -34,8 +34,6 @@ export interface App {
   readonly core: CoreModule;
   readonly bus: BusModule;
   readonly rail: RailModule;
-  /** Reads what the first screen needs from storage. It never rejects. */
-  readonly load: () => Promise<unknown>;
 }
 
 function devServerHost(): string | undefined {
@@ -63,7 +61,7 @@ export function assembleApp(): App {
     onWriteFailed: (retry) =>
       showToast(text.storage.notSaved, {
         label: text.action.tryAgain,
-        onPress: retry,
+        onPress: () => load().then(retry),
       }),
   });
 
@@ -99,11 +97,15 @@ export function assembleApp(): App {
   const rail = createRailModule({ api, shelf, refresh });
   const locator = createLocator(devicePosition);
 
+  function load(): Promise<unknown> {
+    return Promise.all(
+      [settings, lastTab, bus, rail].map((part) => part.load())
+    );
+  }
+
   return {
-    core: { activity, locator, refresh, settings, lastTab, isDemo },
+    core: { activity, locator, refresh, settings, lastTab, load, isDemo },
     bus,
     rail,
-    load: () =>
-      Promise.all([settings, lastTab, bus, rail].map((part) => part.load())),
   };
 }

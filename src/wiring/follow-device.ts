@@ -14,7 +14,11 @@ const describe = ({
 }: NetworkState): string => [type, isConnected, isInternetReachable].join();
 
 /** Tells the app of the foreground and the network. Returns the way to stop. */
-export function followDevice({ activity, refresh }: CoreModule): () => void {
+export function followDevice({
+  activity,
+  refresh,
+  load,
+}: CoreModule): () => void {
   // On iOS the app is still in view while "inactive", as under a prompt.
   const onAppState = (state: unknown): void =>
     activity.setForeground(state !== 'background');
@@ -28,11 +32,15 @@ export function followDevice({ activity, refresh }: CoreModule): () => void {
   );
 
   const subscriptions = [
-    AppState.addEventListener('change', onAppState),
+    AppState.addEventListener('change', (state) => {
+      onAppState(state);
+      if (state === 'active') void load();
+    }),
     addNetworkStateListener((state) => {
       const before = network;
       network = describe(state);
-      if (before !== undefined && before !== network) refresh.networkChanged();
+      if (before === undefined || before === network) return;
+      refresh.networkChanged({ isLost: state.isConnected === false });
     }),
   ];
 

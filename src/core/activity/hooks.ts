@@ -12,14 +12,10 @@ export function useTicking<Value extends Plain>(read: () => Value): Value {
   return useSyncExternalStore(useCore().activity.onTick, read);
 }
 
-/** The wall clock, rounded down to a step. */
-export function useWallTime(stepMs: number): number {
-  return useTicking(() => Math.floor(Date.now() / stepMs) * stepMs);
-}
-
 /** A moment of today. Every zone's midnight falls on a quarter hour. */
 export function useToday(): number {
-  return useWallTime(15 * MINUTE);
+  const step = 15 * MINUTE;
+  return useTicking(() => Math.floor(Date.now() / step) * step);
 }
 
 export function useDayAndTime(at: number | undefined): string | undefined {

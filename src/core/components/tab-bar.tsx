@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCore } from '../core-module';
 import { flow } from '../theme/flow';
 import { themedStyles } from '../theme/theme';
 import { gap, radius, size, type } from '../theme/tokens';
@@ -29,7 +30,9 @@ interface Props extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
 export function TabBar({ tabs, state, navigation }: Props): ReactNode {
   const styles = useStyles();
   const bottom = useTabBarSpace() - size.tabBar;
-  const current = state.routes[state.index]?.name;
+  const current = state.routes[state.index]?.name ?? '';
+  const { lastTab } = useCore();
+  useEffect(() => lastTab.set(current), [lastTab, current]);
 
   function open(name: string): void {
     // The event lets a second tap take the tab's stack back to its top.

@@ -1,6 +1,11 @@
 import Database from 'lucide-react-native/icons/database';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { type ReactNode, useCallback, useDeferredValue } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+} from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -8,6 +13,7 @@ import { EmptyState } from '../components/empty-state';
 import { useGestureKit } from '../components/gestures/use-gesture-kit';
 import { Notice } from '../components/notice';
 import { Page, PageFrame } from '../components/page';
+import { useCore } from '../core-module';
 import { text } from '../i18n/en';
 import { motion } from '../theme/tokens';
 import type { Favourites } from './favourites';
@@ -32,7 +38,8 @@ export function FavouritesPage<Item>({
   renderCard,
   probe,
 }: Props<Item>): ReactNode {
-  const { idOf, move, load } = favourites;
+  const { idOf, move } = favourites;
+  const { load } = useCore();
   const { status, value: items } = useStore(favourites.store);
   const isSettled = useDeferredValue(true, false);
   const kit = useGestureKit({ wanted: isSettled && items.length > 1 });
@@ -53,7 +60,11 @@ export function FavouritesPage<Item>({
     [idOf, probe, renderCard]
   );
 
-  if (items.length === 0) {
+  // A new scroller starts at its top, and sends no event to say so.
+  const isEmpty = items.length === 0;
+  useEffect(() => probe?.onScroll(0), [probe, isEmpty, kit]);
+
+  if (isEmpty) {
     const retry = {
       label: text.action.tryAgain,
       icon: RefreshCw,

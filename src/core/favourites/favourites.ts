@@ -1,5 +1,5 @@
 import type { Slot } from '../storage/shelf';
-import { createStored, type Stored } from '../storage/stored';
+import { createStoredList, type Stored } from '../storage/stored';
 
 export const FAVOURITE_LIMIT = 20;
 
@@ -19,7 +19,7 @@ export function createFavourites<Item>(
   slot: Slot<readonly Item[]>,
   idOf: (item: Item) => string
 ): Favourites<Item> {
-  const list = createStored(slot, []);
+  const list = createStoredList(slot, idOf);
   const indexOf = (id: string): number =>
     list.get().findIndex((item) => idOf(item) === id);
   const find = (id: string): Item | undefined => list.get()[indexOf(id)];
@@ -44,12 +44,7 @@ export function createFavourites<Item>(
     idOf,
     find,
     add: (item) => insert(item, FAVOURITE_LIMIT),
-    async load() {
-      await list.load();
-      list.store.setState(({ value }) => ({
-        value: value.filter((item, index) => indexOf(idOf(item)) === index),
-      }));
-    },
+
     remove(item) {
       const index = indexOf(idOf(item));
       const saved = list.get()[index] ?? item;

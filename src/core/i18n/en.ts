@@ -2,7 +2,6 @@ import { counted } from './grammar';
 
 /** Wording that every module shares. Each module has an `en.ts` of its own. */
 export const text = {
-  appName: 'Curbclock',
   demoData: 'Demo data',
   loading: 'Loading',
   action: {

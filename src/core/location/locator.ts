@@ -1,11 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { SECOND } from '../time/units';
+import { MINUTE, SECOND } from '../time/units';
 import type { Point } from './geo';
 
 const FIX_TIME_OUT_MS = 10 * SECOND;
 /** A fix vaguer than this cannot tell one block from the next. */
 const PRECISE_WITHIN_M = 250;
+
+/** The time that it takes to walk that far. */
+const FIX_HOLDS_FOR_MS = 3 * MINUTE;
 
 export type Whereabouts =
   | { readonly status: 'locating' | 'denied' | 'servicesOff' | 'noFix' }
@@ -28,17 +31,23 @@ export interface Locator {
   readonly locate: (options: { readonly ask: boolean }) => Promise<Whereabouts>;
 }
 
+const LOCATING: Whereabouts = { status: 'locating' };
+
 export function createLocator(source: PositionSource): Locator {
-  const store = createStore<Whereabouts>(() => ({ status: 'locating' }));
+  const store = createStore<Whereabouts>(() => LOCATING);
   let search: Promise<Whereabouts> | undefined;
 
+  let fixedAt = 0;
+
   async function find(ask: boolean): Promise<Whereabouts> {
+    const hasFix = (): boolean => store.getState().status === 'found';
+    if (hasFix() && Math.abs(Date.now() - fixedAt) > FIX_HOLDS_FOR_MS) {
+      store.setState(LOCATING, true);
+    }
     // iOS reports the permission as denied while location services are off.
     if (!(await source.isSwitchedOn())) return { status: 'servicesOff' };
     if (!(await source.isAllowed({ ask }))) return { status: 'denied' };
-    if (store.getState().status !== 'found') {
-      store.setState({ status: 'locating' }, true);
-    }
+    if (!hasFix()) store.setState(LOCATING, true);
     let timer: ReturnType<typeof setTimeout>;
     const { accuracyM, ...point } = await Promise.race([
       source.fix(),
@@ -46,6 +55,7 @@ export function createLocator(source: PositionSource): Locator {
         timer = setTimeout(giveUp, FIX_TIME_OUT_MS);
       }),
     ]).finally(() => clearTimeout(timer));
+    fixedAt = Date.now();
     const isApproximate = accuracyM > PRECISE_WITHIN_M;
     return { status: 'found', point, isApproximate };
   }

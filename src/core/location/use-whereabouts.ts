@@ -7,7 +7,7 @@ import type { Whereabouts } from './locator';
 
 /**
  * Locates the rider when the screen comes into view, a return from Settings
- * included. Only the screen's first visit may prompt.
+ * included. A screen prompts once at most.
  */
 export function useWhereabouts({ mayAsk } = { mayAsk: true }): Whereabouts {
   const { locator, activity } = useCore();
@@ -15,10 +15,13 @@ export function useWhereabouts({ mayAsk } = { mayAsk: true }): Whereabouts {
 
   useFocusEffect(
     useCallback(() => {
-      void locator.locate({ ask: !hasAsked.current });
-      hasAsked.current = true;
+      async function locate(): Promise<void> {
+        const { status } = await locator.locate({ ask: !hasAsked.current });
+        if (status !== 'servicesOff') hasAsked.current = true;
+      }
+      void locate();
       return activity.store.subscribe(() => {
-        if (activity.isRunning()) void locator.locate({ ask: false });
+        if (activity.isRunning()) void locate();
       });
     }, [locator, activity])
   );

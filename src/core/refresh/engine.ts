@@ -13,7 +13,8 @@ export interface RefreshEngine {
   readonly feed: <Data>(spec: FeedSpec<Data>) => Feed<Data>;
   /** The rider asked for a refresh of the screen that they are on. */
   readonly pull: () => void;
-  readonly networkChanged: () => void;
+  /** A loss is tested at once, so that the rider is told at once. */
+  readonly networkChanged: (change: { readonly isLost: boolean }) => void;
   readonly rateChanged: () => void;
 }
 
@@ -61,12 +62,16 @@ export function createRefreshEngine({
     pull() {
       if (clock.now() - pulledAt < PULLS_APART_MS) return;
       pulledAt = clock.now();
-      feeds.forEach((feed) => feed.refreshWatched({ evenGone: true }));
+      feeds.forEach((feed) =>
+        feed.refreshNow({ evenLive: true, evenGone: true })
+      );
     },
-    networkChanged() {
+    networkChanged({ isLost }) {
       // A call begun on the old network would only wait for its time-out.
       cancelCalls();
-      feeds.forEach((feed) => feed.refreshWatched({ evenGone: false }));
+      feeds.forEach((feed) =>
+        feed.refreshNow({ evenLive: isLost, evenGone: false })
+      );
     },
     rateChanged: () => feeds.forEach((feed) => feed.review()),
   };

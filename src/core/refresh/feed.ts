@@ -46,7 +46,10 @@ export interface Feed<Data> {
 /** What the engine does to every feed. */
 export interface FeedControl {
   readonly review: () => void;
-  readonly refreshWatched: (options: { readonly evenGone: boolean }) => void;
+  readonly refreshNow: (options: {
+    readonly evenLive: boolean;
+    readonly evenGone: boolean;
+  }) => void;
   readonly retryFailed: () => void;
 }
 
@@ -144,7 +147,11 @@ export function createFeed<Data>(
       const age = Date.now() - fetchedAt;
       const steadyAt = isTrusted && age >= 0 ? clock.now() - age : -Infinity;
       restored.set(key, { snapshot: { data: stored, fetchedAt, steadyAt } });
-      attempts.set(key, { startedAt: steadyAt, strikes: 0 });
+      // A launch knows nothing of the network, so it asks for times at once.
+      attempts.set(key, {
+        startedAt: isTable() ? steadyAt : -Infinity,
+        strikes: 0,
+      });
     }
     store.setState(restored, true);
     isRestored = true;
@@ -179,11 +186,11 @@ export function createFeed<Data>(
       dropFailures((key) => (attempts.get(key)?.startedAt ?? 0) < longAgo);
       return poller.watch(watch);
     },
-    refreshWatched: ({ evenGone }) =>
+    refreshNow: ({ evenLive, evenGone }) =>
       poller.hurry((key) =>
         isGone(key)
           ? evenGone
-          : (!isTable() && poller.isWatched(key)) ||
+          : (evenLive && !isTable() && poller.isWatched(key)) ||
             reading(key).hasFailed === true
       ),
     retryFailed() {

@@ -65,11 +65,19 @@ export function createPoller<Data>(options: Options<Data>): Poller {
   async function fetchKey(ask: Ask, startedAt: number): Promise<void> {
     const { key } = ask;
     inFlight.add(key);
-    const result = await options.load(ask);
+    const before = attempts.get(key);
+    // What is gone stays gone until a reply says otherwise.
+    const result = await options
+      .load(ask)
+      .mapErr((failure) =>
+        before?.failure?.kind === 'gone' && failure.kind !== 'cancelled'
+          ? before.failure
+          : failure
+      );
     inFlight.delete(key);
     const failure = result.isErr() ? result.error : undefined;
     if (failure?.kind !== 'cancelled') {
-      const strikes = strikesAfter(attempts.get(key)?.strikes ?? 0, failure);
+      const strikes = strikesAfter(before?.strikes ?? 0, failure);
       hurried.delete(key);
       attempts.set(key, { startedAt, failure, strikes });
       options.onResult(key, result);

@@ -1,11 +1,5 @@
-export { type BusModule, createBusModule } from './data/bus-module';
 export { areaToFetch } from './domain/stop-list';
-export {
-  BusContext,
-  useBus,
-  useSavedRoutes,
-  useStops,
-} from './presentation/bus-context';
+export { useBus, useSavedRoutes, useStops } from './presentation/bus-context';
 export { ArrivalLine } from './presentation/components/arrival-line';
 export { StopCallout } from './presentation/components/stop-callout';
 export { StopListPending } from './presentation/components/stop-list-pending';

@@ -1,4 +1,3 @@
-export { createRailModule, type RailModule } from './data/rail-module';
 export type { RailNetwork } from './domain/network';
 export { outagesByStation } from './domain/outages';
 export { entrancesOf, namesOf } from './domain/stations';
@@ -13,7 +12,6 @@ export {
 } from './presentation/components/outage-rows';
 export { TrainLine } from './presentation/components/train-line';
 export {
-  RailContext,
   useNetwork,
   useRail,
   useSavedStations,

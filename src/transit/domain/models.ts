@@ -27,6 +27,7 @@ export type BusPrediction = Model<typeof busPrediction>;
 
 export const stopArrivals = z.object({
   stopName: z.string(),
+  /** Soonest first. */
   predictions: listOf(busPrediction),
 });
 export type StopArrivals = Model<typeof stopArrivals>;

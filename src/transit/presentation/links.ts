@@ -2,11 +2,13 @@
 export const links = {
   rail: '/rail',
   stationPicker: '/rail/add',
+  stationPickerFromAlerts: '/rail/add?from=alerts',
+  alerts: '/alerts',
   bus: '/bus',
   nearbyStops: '/bus/nearby',
   stopsNearSaved: (stopId: string): string =>
     `/bus/nearby?near=${encodeURIComponent(stopId)}`,
-  maps: '/maps',
+
   stopMap: '/maps?layer=stops',
   stopOnMap: (stopId: string): string =>
     `/maps?layer=stops&focus=${encodeURIComponent(stopId)}`,

@@ -1,4 +1,5 @@
 import { err, ok } from 'neverthrow';
+import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -36,7 +37,7 @@ export function createStopDirectory(
 
   const list = refresh.feed<Stops>({
     name: 'stop-list',
-    schema,
+    schema: schema.check(z.minLength(1)),
     intervalMs: WEEK,
     load: (ask, old) =>
       api

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Slot } from '@/core/storage/shelf';
-import { createStored, type Stored } from '@/core/storage/stored';
+import { createStoredList, type Stored } from '@/core/storage/stored';
 
 type Row<Note> = Note & { readonly stopId: string };
 
@@ -16,7 +16,7 @@ export function createStopNotes<Note>(
   blank: Note,
   mostKept = Infinity
 ): StopNotes<Note> {
-  const rows = createStored(slot, []);
+  const rows = createStoredList(slot, (row) => row.stopId);
   const of = (stopId: string): Note =>
     rows.get().find((row) => row.stopId === stopId) ?? blank;
 

@@ -10,13 +10,12 @@ export interface ArrivalRow {
   readonly later: readonly number[];
 }
 
-/** Soonest first. */
 export function arrivalRows(
-  predictions: readonly BusPrediction[],
+  soonestFirst: readonly BusPrediction[],
   hiddenRoutes: readonly string[] = []
 ): ArrivalRow[] {
   const rows = new Map<string, ArrivalRow & { later: number[] }>();
-  const soonestFirst = [...predictions].sort((a, b) => a.minutes - b.minutes);
+
   for (const { routeId, directionText, minutes } of soonestFirst) {
     if (hiddenRoutes.includes(routeId)) continue;
     const key = `${routeId} ${directionText}`;

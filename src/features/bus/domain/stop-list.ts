@@ -36,12 +36,17 @@ export function uniqueStops(stops: readonly BusStop[]): BusStop[] {
 }
 
 /**
- * The rounded area to ask the agency about. There is none near the rider,
- * since the call would give their position away.
+ * The rounded area to ask the agency about. There is none near anywhere that
+ * the rider has been, since the call would give that place away.
  */
-export function areaToFetch(centre: Point, rider?: Point): string | undefined {
+export function areaToFetch(
+  centre: Point,
+  riderPlaces: readonly Point[]
+): string | undefined {
   if (!isInServiceArea(centre)) return undefined;
-  if (rider && metresBetween(centre, rider) <= HALF_MILE_M) return undefined;
+  if (riderPlaces.some((at) => metresBetween(centre, at) <= HALF_MILE_M)) {
+    return undefined;
+  }
   return [centre.lat, centre.lon]
     .map((deg) => (Math.round(deg / AREA_STEP_DEG) * AREA_STEP_DEG).toFixed(3))
     .join();

@@ -54,7 +54,7 @@ export const railText = {
     section: 'Entrances',
     plain: 'Entrance',
     elevator: 'Elevator entrance',
-    to: (kind: string, station: string): string => `${kind} to ${station}`,
+
     corner: (corner: string): string => `${corner} corner`,
     showOnMap: 'Show entrances on map',
     stepFree:

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/core/components/notice';
 import { Tappable } from '@/core/components/tappable';
 import { Words } from '@/core/components/words';
-import { useFeedData } from '@/core/refresh/hooks';
+import { text } from '@/core/i18n/en';
+import { useReading } from '@/core/refresh/hooks';
 import { gap, size } from '@/core/theme/tokens';
 import { incidentsOn } from '@/transit/domain/incidents';
 import type { Incident } from '@/transit/domain/models';
@@ -16,23 +17,21 @@ import { useBus } from '../bus-context';
 
 const LINES_ON_A_CARD = 2;
 
-export function useRouteIncidents(routes: readonly string[]): Incident[] {
-  return incidentsOn(useFeedData(useBus().incidents) ?? [], routes);
-}
-
 interface Props {
   readonly routes: readonly string[];
 }
 
-function AlertLine({
-  incident,
-  routes,
-}: Props & { readonly incident: Incident }): ReactNode {
+interface LineProps extends Props {
+  readonly incident: Incident;
+  readonly asOf: string | undefined;
+}
+
+function AlertLine({ incident, routes, asOf }: LineProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const { line, untyped } = transitText.incident;
   const named = incident.affected.filter((route) => routes.includes(route));
   const summary = line(
-    named,
+    asOf ? [...named, text.time.asOf(asOf)] : named,
     isOpen ? incident.type || untyped : incident.description
   );
 
@@ -57,13 +56,14 @@ function AlertLine({
 
 /** One line for each alert on these routes. A tap opens it in full. */
 export function RouteAlerts({ routes }: Props): ReactNode {
-  const incidents = useRouteIncidents(routes);
+  const { data = [], asOf } = useReading(useBus().incidents);
+  const incidents = incidentsOn(data, routes);
   const unlisted = incidents.length - LINES_ON_A_CARD;
   if (incidents.length === 0) return null;
   return (
     <View style={styles.alerts}>
       {incidents.slice(0, LINES_ON_A_CARD).map((incident) => (
-        <AlertLine key={incident.id} incident={incident} routes={routes} />
+        <AlertLine key={incident.id} {...{ incident, routes, asOf }} />
       ))}
       {unlisted > 0 && (
         <Words look="noteStrong" tone="caution" style={styles.below}>

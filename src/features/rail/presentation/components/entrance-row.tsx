@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/core/components/notice';
 import { GlyphRow } from '@/core/components/rows';
-import { spoken } from '@/core/i18n/grammar';
+import { dotted, spoken } from '@/core/i18n/grammar';
 import type { Entrance } from '@/transit/domain/models';
 import { Elevator } from '@/transit/presentation/access-icons';
 
@@ -11,15 +11,17 @@ import { railText } from '../en';
 
 const words = railText.entrance;
 
-/** "Elevator entrance to Metro Center, northeast corner", from the facts. */
-export function describeEntrance(
-  { isElevator, corner }: Entrance,
-  stationName?: string
-): string {
+/** The agency's words, or else "Elevator entrance, northeast corner". */
+export function describeEntrance({
+  isElevator,
+  corner,
+  description,
+}: Entrance): string {
   const kind = isElevator ? words.elevator : words.plain;
-  return spoken(
-    stationName ? words.to(kind, stationName) : kind,
-    corner && words.corner(corner)
+  if (!description) return spoken(kind, corner && words.corner(corner));
+  return dotted(
+    isElevator && !/elevator/i.test(description) && kind,
+    description
   );
 }
 
@@ -29,16 +31,13 @@ interface Props {
 }
 
 export function EntranceRow({ entrance, onPress }: Props): ReactNode {
-  const { name, isElevator, description } = entrance;
+  const { name, isElevator } = entrance;
   return (
     <GlyphRow
       icon={isElevator ? Elevator : DoorOpen}
       tone={isElevator ? 'chosen' : 'tint'}
       title={name}
-      notes={[
-        isElevator || !description ? describeEntrance(entrance) : '',
-        description,
-      ]}
+      notes={[describeEntrance(entrance)]}
       onPress={onPress}
     />
   );

@@ -53,7 +53,7 @@ export function NoAlerts({ segment, freshness }: Props): ReactNode {
 
 export function NoStations(): ReactNode {
   const { action, ...words } = alertsText.noStations;
-  const onPress = (): void => openScreen(links.stationPicker);
+  const onPress = (): void => openScreen(links.stationPickerFromAlerts);
   return (
     <EmptyState
       {...words}

@@ -10,7 +10,7 @@ import { type Feed, WHOLE } from '@/core/refresh/feed';
 import { AS_CONTENT, useReading, useWatch } from '@/core/refresh/hooks';
 import { TroubleNotice } from '@/core/refresh/trouble-notice';
 import { UpdatedLine } from '@/core/refresh/updated-line';
-import { gap } from '@/core/theme/tokens';
+import { gap, type } from '@/core/theme/tokens';
 import { useBus } from '@/features/bus';
 import { CoverageNote, useRail, useSavedStations } from '@/features/rail';
 
@@ -30,7 +30,7 @@ export function AlertsScreen(): ReactNode {
   }[segment];
   const needsStations = segment === 'outages' && stations.length === 0;
 
-  useWatch(feed, AS_CONTENT);
+  useWatch(feed, needsStations ? null : AS_CONTENT);
   const { freshness, asOf } = useReading(feed);
   const entries = useEntries(segment);
   const hasEntries = entries.length > 0;
@@ -43,7 +43,7 @@ export function AlertsScreen(): ReactNode {
         <>
           <TitleSlab title={alertsText.title}>
             <View style={styles.status}>
-              <UpdatedLine feed={feed} keys={[WHOLE]} />
+              <UpdatedLine feed={feed} keys={needsStations ? [] : [WHOLE]} />
               {hasEntries && <AsOf time={asOf} />}
             </View>
           </TitleSlab>
@@ -53,10 +53,12 @@ export function AlertsScreen(): ReactNode {
             chosen={segment}
             onChoose={setSegment}
           />
-          <TroubleNotice
-            state={freshness}
-            offlineText={hasEntries ? alertsText.offline : undefined}
-          />
+          {!needsStations && (
+            <TroubleNotice
+              state={freshness}
+              offlineText={hasEntries ? alertsText.offline : undefined}
+            />
+          )}
         </>
       }
       subject={segment}
@@ -78,6 +80,11 @@ export function AlertsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.s },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: gap.s,
+    minHeight: type.note.lineHeight,
+  },
   entry: { paddingBottom: gap.m },
 });

@@ -21,7 +21,7 @@ import { flow } from '@/core/theme/flow';
 import {
   DOWNTOWN,
   HALF_MILE_M,
-  isInServiceArea,
+  riderInArea,
 } from '@/transit/domain/service-area';
 import { links } from '@/transit/presentation/links';
 
@@ -44,7 +44,7 @@ export function NearbyScreen(): ReactNode {
   const hasList = useFeedData(directory.list) !== undefined;
 
   const fix = whereabouts.status === 'found' ? whereabouts : undefined;
-  const rider = fix && isInServiceArea(fix.point) ? fix.point : undefined;
+  const rider = riderInArea(whereabouts);
   const around = isDowntown ? 'downtown' : oldStop ? 'saved' : 'rider';
   const origin = { downtown: DOWNTOWN, saved: oldStop, rider }[around];
   const from = isDowntown ? undefined : origin;

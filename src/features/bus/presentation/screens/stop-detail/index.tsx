@@ -19,7 +19,7 @@ import { links } from '@/transit/presentation/links';
 import { allRoutes } from '../../../domain/saved-stop';
 import { useBus, useStops } from '../../bus-context';
 import { RetiredActions } from '../../components/retired-actions';
-import { RouteAlerts, useRouteIncidents } from '../../components/route-alerts';
+import { RouteAlerts } from '../../components/route-alerts';
 import { busText } from '../../en';
 import { StopActions } from './_actions';
 import { RouteSwitches } from './_route-switches';
@@ -43,7 +43,7 @@ function StopDetail({ stopId }: { readonly stopId: string }): ReactNode {
     stop?.routes ?? [],
     due.map((bus) => bus.routeId)
   );
-  const alerts = useRouteIncidents(routes);
+
   const isRetired = reading.freshness === 'gone';
 
   if (isRetired && !stop) {
@@ -85,7 +85,7 @@ function StopDetail({ stopId }: { readonly stopId: string }): ReactNode {
           {isRetired && saved && <RetiredActions stop={saved} />}
         </Card>
       </Section>
-      <IncidentSection incidents={alerts} />
+      <IncidentSection feed={incidents} on={routes} />
     </Page>
   );
 }

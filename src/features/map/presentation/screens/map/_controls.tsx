@@ -15,7 +15,7 @@ import { flow } from '@/core/theme/flow';
 import type { Tone } from '@/core/theme/palette';
 import { gap, size } from '@/core/theme/tokens';
 import { SECOND } from '@/core/time/units';
-import { DOWNTOWN, isInServiceArea } from '@/transit/domain/service-area';
+import { DOWNTOWN, riderInArea } from '@/transit/domain/service-area';
 
 import { SCALE } from '../../../domain/viewpoint';
 import { mapText } from '../../en';
@@ -71,9 +71,9 @@ export function LocateButton({
     const found = await locator.locate({ ask: true });
     clearTimeout(slow);
     if (found.status === 'found') {
-      const isInside = isInServiceArea(found.point);
-      goTo(isInside ? found.point : DOWNTOWN, { scale: SCALE.opening });
-      if (!isInside) showToast(words.outside);
+      const rider = riderInArea(found);
+      goTo(rider ?? DOWNTOWN, { scale: SCALE.opening });
+      if (!rider) showToast(words.outside);
     } else if (found.status === 'denied' || found.status === 'servicesOff') {
       showToast(words[found.status], {
         label: words.settings,

@@ -6,7 +6,7 @@ import { Ruled } from '@/core/components/card';
 import { Remark } from '@/core/components/notice';
 import { openScreen } from '@/core/components/open-screen';
 import { useFavourites } from '@/core/favourites/actions';
-import { nearestFirst } from '@/core/location/geo';
+import { nearestFirst, type Point } from '@/core/location/geo';
 import { useReading, useWatch } from '@/core/refresh/hooks';
 import {
   areaToFetch,
@@ -29,7 +29,19 @@ const REST_MS = 900;
 /** Twice what the densest real half mile holds. */
 const MOST_PINS = 220;
 
+const SAME_PLACE_M = 100;
+
 const words = mapText.stops;
+
+/** The map stays on a place after the rider leaves it, or their fix is lost. */
+function useRiderPlaces(rider: Point | undefined): readonly Point[] {
+  const [places, setPlaces] = useState<readonly Point[]>([]);
+  if (!rider) return places;
+  if (nearestFirst(places, rider, SAME_PLACE_M).length === 0) {
+    setPlaces([...places, rider]);
+  }
+  return [...places, rider];
+}
 
 function useAreaFetch(area: string | undefined): void {
   const [rested, setRested] = useState<string>();
@@ -62,9 +74,8 @@ export function useStopLayer({
     isLocating ||
     camera.isMoving ||
     (!hasList && list.freshness === 'updating');
-  useAreaFetch(
-    isActive && !isFar && !isWaiting ? areaToFetch(centre, rider) : undefined
-  );
+  const area = areaToFetch(centre, useRiderPlaces(rider));
+  useAreaFetch(isActive && !isFar && !isWaiting ? area : undefined);
 
   const here = useMemo(
     () => (isActive ? nearestFirst(stops, centre, HALF_MILE_M) : []),

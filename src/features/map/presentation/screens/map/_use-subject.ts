@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useBus } from '@/features/bus';
 import { entrancesOf, useNetwork } from '@/features/rail';
@@ -59,16 +60,26 @@ export function useSubject({ goTo, lowerBy, onShow }: Options): Subject {
     [stationAt, entrances, favourites, directory, goTo, lowerBy, onShow]
   );
 
+  const awaitsStopList = useStore(
+    directory.store,
+    ({ stops }) =>
+      layer === 'stops' &&
+      stops.length === 0 &&
+      !!focus &&
+      !favourites.find(focus)
+  );
+
   useEffect(() => {
     if (!linkedLayer) return;
     // Cleared once followed, so that the same link works a second time.
     const timer = setTimeout(() => {
       setLayerKey(linkedLayer);
+      if (awaitsStopList) return;
       show(focus ?? '', SCALE.stop);
       navigation.setParams({ layer: undefined, focus: undefined });
     });
     return () => clearTimeout(timer);
-  }, [linkedLayer, focus, show, navigation]);
+  }, [linkedLayer, focus, awaitsStopList, show, navigation]);
 
   return {
     layerKey,

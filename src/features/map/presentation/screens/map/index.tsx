@@ -14,7 +14,7 @@ import { useTabBarSpace } from '@/core/components/tab-bar';
 import { useWhereabouts } from '@/core/location/use-whereabouts';
 import { themedStyles, useTheme } from '@/core/theme/theme';
 import { gap, size } from '@/core/theme/tokens';
-import { DOWNTOWN, isInServiceArea } from '@/transit/domain/service-area';
+import { DOWNTOWN, riderInArea } from '@/transit/domain/service-area';
 
 import { spreadPins } from '../../../domain/spread-pins';
 import { mapText } from '../../en';
@@ -49,10 +49,7 @@ export function MapsTabScreen(): ReactNode {
   const onShow = useCallback(() => sheet.current?.collapse(), []);
 
   const whereabouts = useWhereabouts();
-  const rider =
-    whereabouts.status === 'found' && isInServiceArea(whereabouts.point)
-      ? whereabouts.point
-      : undefined;
+  const rider = riderInArea(whereabouts);
   const camera = useCamera(rider ?? DOWNTOWN);
   const { goTo, openOn } = camera;
   useEffect(() => rider && openOn(rider), [rider, openOn]);

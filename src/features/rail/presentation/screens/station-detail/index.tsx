@@ -12,9 +12,8 @@ import { openScreen } from '@/core/components/open-screen';
 import { Page } from '@/core/components/page';
 import { Section } from '@/core/components/section';
 import { TitleSlab } from '@/core/components/title-slab';
-import { AS_EXTRA, useFeedData, useWatch } from '@/core/refresh/hooks';
+import { AS_EXTRA, useWatch } from '@/core/refresh/hooks';
 import { flow } from '@/core/theme/flow';
-import { incidentsOn } from '@/transit/domain/incidents';
 import type { Station } from '@/transit/domain/models';
 import { IncidentSection } from '@/transit/presentation/incident-section';
 import { links } from '@/transit/presentation/links';
@@ -36,7 +35,7 @@ function StationDetail({ station }: { readonly station: Station }): ReactNode {
   useWatch(incidents, AS_EXTRA);
   useTableRefresh();
   const board = useBoard(station, 'detail');
-  const alerts = incidentsOn(useFeedData(incidents) ?? [], namesOf(station));
+
   const hasDrawnTrains = useDeferredValue(true, false);
 
   return (
@@ -68,7 +67,7 @@ function StationDetail({ station }: { readonly station: Station }): ReactNode {
       {hasDrawnTrains && (
         <>
           <OutageSection station={station} />
-          <IncidentSection incidents={alerts} />
+          <IncidentSection feed={incidents} on={namesOf(station)} />
           <EntranceSection station={station} />
         </>
       )}

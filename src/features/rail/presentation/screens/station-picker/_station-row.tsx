@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
@@ -27,6 +27,7 @@ export const StationRow = memo(function StationRow({
   readonly station: Station;
 }): ReactNode {
   const { favourites } = useRail();
+  const { from } = useLocalSearchParams<{ from?: string }>();
   const { code, shortName, lineCodes } = station;
   const isSaved = useIsFavourite(favourites, code);
 
@@ -34,6 +35,7 @@ export const StationRow = memo(function StationRow({
     if (!saveFavourite(favourites, asFavourite(code), shortName)) return;
     Keyboard.dismiss();
     router.dismissTo(links.rail);
+    if (from === 'alerts') openScreen(links.alerts);
   }
 
   return (

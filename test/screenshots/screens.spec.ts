@@ -1,12 +1,16 @@
-import { expect, test } from '../browser/app';
 import { SCENES } from '../browser/scenes';
+import { expect, test } from '../driver';
 
 const SET_UPS = {
   light: {},
   dark: { colorScheme: 'dark' },
   narrow: { viewport: { width: 320, height: 568 } },
   large: { viewport: { width: 320, height: 844 } },
-  desktop: { viewport: { width: 1280, height: 800 }, isMobile: false, deviceScaleFactor: 1 },
+  desktop: {
+    viewport: { width: 1280, height: 800 },
+    isMobile: false,
+    deviceScaleFactor: 1,
+  },
 };
 
 for (const [setUp, options] of Object.entries(SET_UPS)) {
@@ -17,7 +21,9 @@ for (const [setUp, options] of Object.entries(SET_UPS)) {
         if (setUp === 'large') await app.doubleText();
         await reach({ app, page, agency });
         await page.waitForTimeout(600);
-        await page.screenshot({ path: `.build/screenshots/${setUp}/${name}.png` });
+        await page.screenshot({
+          path: `.build/screenshots/${setUp}/${name}.png`,
+        });
         await expect(page.getByText('Something went wrong')).toBeHidden();
       });
     }

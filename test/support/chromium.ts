@@ -13,7 +13,9 @@ export const PHONE = {
 
 /** Chromium from $CHROMIUM or PATH, with the build's agency port led to `port`. */
 export function launchOptionsFor(port) {
-  const onPath = process.env.PATH.split(delimiter).map((dir) => join(dir, 'chromium'));
+  const onPath = process.env.PATH.split(delimiter).map((dir) =>
+    join(dir, 'chromium')
+  );
   return {
     executablePath: process.env.CHROMIUM ?? onPath.find(existsSync),
     args: [

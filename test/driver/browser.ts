@@ -33,7 +33,17 @@ export function drive({ page, context, site, agency }) {
     await page.waitForTimeout(BETWEEN_TAPS_MS);
   }
 
+  /** Drag handles come with a script that is fetched after the first frame. */
+  async function awaitHandles() {
+    await page
+      .locator('[data-testid=card-list] [style*="touch-action"]')
+      .first()
+      .waitFor({ state: 'attached' });
+    await page.waitForTimeout(800);
+  }
+
   return {
+    awaitHandles,
     control,
     text,
     drag,
@@ -91,11 +101,7 @@ export function drive({ page, context, site, agency }) {
       await longPress(text(words));
     },
     async moveDown(name) {
-      await page
-        .locator('[data-testid=card-list] [style*="touch-action"]')
-        .first()
-        .waitFor();
-      await page.waitForTimeout(800);
+      await awaitHandles();
       const { height } = await page
         .getByTestId(/^card-[A-Z\d]/)
         .nth(1)

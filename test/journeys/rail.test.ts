@@ -139,9 +139,9 @@ test('the entrance map opens on the station, and its callout tells of the elevat
   await app.pass(3);
   await app.tap('Show entrances on map');
   await app.seesButton('Details for Metro Center');
-  await app.tap(/^12th St NW & G/);
+  await app.tap(/, Elevator/);
   await app.sees('1 elevator out');
-  await app.tap(/^Details for 12th St NW & G/);
+  await app.tap(/^Details for .*, Metro Center$/);
   await app.sees('Next trains');
 });
 

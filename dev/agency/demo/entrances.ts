@@ -14,10 +14,11 @@ function nameOf({ name, isElevator }: Facts): string {
     : `${capitals} (ELEVATOR)`;
 }
 
-function descriptionOf({ station, name, corner, isElevator }: Facts): string {
+function descriptionOf({ station, corner, isElevator }: Facts): string {
   const kind = isElevator ? 'Elevator entrance' : 'Entrance';
-  const place = corner === null ? ':' : `, on the ${corner} corner of`;
-  return `${kind} to ${platform(station).Name}${place} ${name}.`;
+  return corner === null
+    ? `${kind} to ${platform(station).Name}.`
+    : `${kind} on the ${corner} corner.`;
 }
 
 export const ENTRANCES: readonly EntranceRow[] = entrances.map(

@@ -31,6 +31,10 @@ export const flow = StyleSheet.create({
   },
   /** Out of a browser's tab order too, which `aria-hidden` alone is not. */
   unseen: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+  /** Cuts off what overflows. A browser would still scroll to it if only hidden. */
+  clipped: {
+    overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden',
+  },
   /** Lets touches through to whatever lies beneath its children. */
   porous: { pointerEvents: 'box-none' },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -29,6 +29,7 @@ const asHandle = (handle: ReactNode): ReactNode => (
 export function SortableScroll<Item>(props: Props<Item>): ReactNode {
   const { items, renderItem } = props;
   const scroller = useAnimatedRef<Animated.ScrollView>();
+  const [isDragging, setDragging] = useState(false);
   const data = useMemo(() => [...items], [items]);
   const renderCell = useCallback(
     ({ item }: { readonly item: Item }) => renderItem(item),
@@ -53,8 +54,16 @@ export function SortableScroll<Item>(props: Props<Item>): ReactNode {
           overDrag="vertical"
           itemEntering={null}
           itemsLayoutTransitionMode="reorder"
-          onDragStart={hapticTick}
-          onDragEnd={({ key, toIndex }) => props.onMove(key, toIndex)}
+          // While this is on, the library runs a callback on every frame.
+          autoScrollEnabled={isDragging}
+          onDragStart={() => {
+            hapticTick();
+            setDragging(true);
+          }}
+          onDragEnd={({ key, toIndex }) => {
+            setDragging(false);
+            props.onMove(key, toIndex);
+          }}
         />
       </DragHandleContext>
     </Animated.ScrollView>

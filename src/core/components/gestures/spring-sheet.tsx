@@ -10,7 +10,7 @@ import {
   useMemo,
   useRef,
 } from 'react';
-import { type FlatListProps, StyleSheet, View } from 'react-native';
+import { type FlatListProps, Platform, StyleSheet, View } from 'react-native';
 
 import { text } from '../../i18n/en';
 import { flow } from '../../theme/flow';
@@ -66,9 +66,16 @@ export function SpringSheet<Item>({ ref, ...props }: Props<Item>): ReactNode {
   useImperativeHandle(ref, () => ({
     collapse: () => sheet.current?.collapse(),
   }));
+  const opensForKeyboard = {
+    onKeyUp: ({ nativeEvent }: { nativeEvent: { key: string } }) =>
+      nativeEvent.key === 'Tab' && sheet.current?.expand(),
+  };
 
   return (
-    <View style={[StyleSheet.absoluteFill, flow.porous]}>
+    <View
+      style={[StyleSheet.absoluteFill, flow.porous, flow.clipped]}
+      {...opensForKeyboard}
+    >
       <BottomSheet
         ref={sheet}
         accessible={false}
@@ -78,6 +85,8 @@ export function SpringSheet<Item>({ ref, ...props }: Props<Item>): ReactNode {
         animationConfigs={SPRING}
         enableDynamicSizing={false}
         snapPoints={snapPoints}
+        // Leaves the clipping to the view around it.
+        detached={Platform.OS === 'web'}
         topInset={props.topInset}
         backgroundComponent={Backing}
         handleComponent={Grabber}

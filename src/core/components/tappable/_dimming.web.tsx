@@ -4,10 +4,33 @@ import { Pressable, StyleSheet } from 'react-native';
 import { motion } from '../../theme/tokens';
 import type { DimmingProps } from './_dimming';
 
-export function Dimming({ style, ...rest }: DimmingProps): ReactNode {
+/** The lifted finger would otherwise click on whatever the long press opened. */
+function swallowLift(): void {
+  const lifted = new AbortController();
+  const options = { capture: true, passive: false, signal: lifted.signal };
+  document.addEventListener(
+    'touchend',
+    (event) => event.preventDefault(),
+    options
+  );
+  document.addEventListener('pointerdown', () => lifted.abort(), options);
+}
+
+export function Dimming({
+  style,
+  onLongPress,
+  ...rest
+}: DimmingProps): ReactNode {
   return (
     <Pressable
       {...rest}
+      onLongPress={
+        onLongPress &&
+        ((event) => {
+          swallowLift();
+          onLongPress(event);
+        })
+      }
       style={({ pressed }) => [styles.base, style, pressed && styles.pressed]}
     />
   );

@@ -12,6 +12,7 @@ import type { SheetHandle } from '@/core/components/gestures/spring-sheet';
 import { Segments } from '@/core/components/segments';
 import { useTabBarSpace } from '@/core/components/tab-bar';
 import { useWhereabouts } from '@/core/location/use-whereabouts';
+import { flow } from '@/core/theme/flow';
 import { themedStyles, useTheme } from '@/core/theme/theme';
 import { gap, size } from '@/core/theme/tokens';
 import { DOWNTOWN, riderInArea } from '@/transit/domain/service-area';
@@ -98,7 +99,7 @@ export function MapsTabScreen(): ReactNode {
   if (!hasMap) return <ListOnly layer={layer} segments={segments} />;
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, flow.clipped]}>
       <MapSurface
         goal={camera.goal}
         pins={pins}
@@ -121,5 +122,5 @@ export function MapsTabScreen(): ReactNode {
 }
 
 const useStyles = themedStyles((colours) => ({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colours.ground },
+  screen: { flex: 1, backgroundColor: colours.ground },
 }));

@@ -81,11 +81,6 @@ export function PageFrame({
         },
         isPinned ? null : lead
       )}
-      <LinearGradient
-        colors={[`${colours.ground}00`, colours.ground]}
-        locations={[0, 0.7]}
-        style={[styles.fade, { height: paddingBottom }]}
-      />
     </KeyboardAvoidingView>
   );
 }
@@ -130,13 +125,7 @@ const useStyles = themedStyles((colours) => ({
     right: 0,
     height: GLOW_HEIGHT,
   },
-  fade: {
-    position: 'absolute',
-    bottom: 0,
-    left: 0,
-    right: 0,
-    pointerEvents: 'none',
-  },
+
   pinned: { paddingBottom: gap.m, zIndex: 1 },
   scroller: {
     flex: 1,

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
@@ -5,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCore } from '../core-module';
 import { flow } from '../theme/flow';
-import { themedStyles } from '../theme/theme';
+import { themedStyles, useTheme } from '../theme/theme';
 import { gap, radius, size, type } from '../theme/tokens';
 import { Frost } from './frost';
 import { Glyph, type Icon } from './glyph';
@@ -29,6 +30,7 @@ interface Props extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
 
 export function TabBar({ tabs, state, navigation }: Props): ReactNode {
   const styles = useStyles();
+  const { colours, isWide } = useTheme();
   const bottom = useTabBarSpace() - size.tabBar;
   const current = state.routes[state.index]?.name ?? '';
   const { lastTab } = useCore();
@@ -46,6 +48,13 @@ export function TabBar({ tabs, state, navigation }: Props): ReactNode {
 
   return (
     <View role="navigation" style={[styles.dock, flow.porous, { bottom }]}>
+      {!isWide && (
+        <LinearGradient
+          colors={[`${colours.ground}00`, colours.ground]}
+          locations={[0, 0.75]}
+          style={[styles.fade, { bottom: -bottom }]}
+        />
+      )}
       <Frost shape="round" role="tablist" style={styles.bar}>
         {tabs.map(({ name, label, icon }) => {
           const isCurrent = name === current;
@@ -86,6 +95,13 @@ const useStyles = themedStyles((colours, { textScale }) => {
       left: gap.gutter,
       right: gap.gutter,
       alignItems: 'center',
+    },
+    fade: {
+      position: 'absolute',
+      top: 0,
+      left: -gap.gutter,
+      right: -gap.gutter,
+      pointerEvents: 'none',
     },
     bar: {
       flexDirection: 'row',

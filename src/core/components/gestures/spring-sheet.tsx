@@ -4,8 +4,10 @@ import BottomSheet, {
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import {
+  createContext,
   type ReactNode,
   type Ref,
+  use,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -39,20 +41,25 @@ function Backing({ style }: BottomSheetBackgroundProps): ReactNode {
   return <Frost shape="sheet" style={[style, useStyles().backing]} />;
 }
 
+const TitleContext = createContext<ReactNode>(null);
+
 /** A tap does what dragging does, for those who cannot drag. */
 function Grabber(): ReactNode {
   const styles = useStyles();
   const { animatedIndex, snapToIndex } = useBottomSheet();
   return (
-    <Tappable
-      label={text.resizeSheet}
-      onPress={() =>
-        snapToIndex(Math.round(animatedIndex.get()) === FULL ? 0 : FULL)
-      }
-      style={styles.grabber}
-    >
-      <View style={styles.bar} />
-    </Tappable>
+    <>
+      <Tappable
+        label={text.resizeSheet}
+        onPress={() =>
+          snapToIndex(Math.round(animatedIndex.get()) === FULL ? 0 : FULL)
+        }
+        style={styles.grabber}
+      >
+        <View style={styles.bar} />
+      </Tappable>
+      {use(TitleContext)}
+    </>
   );
 }
 
@@ -76,25 +83,26 @@ export function SpringSheet<Item>({ ref, ...props }: Props<Item>): ReactNode {
       style={[StyleSheet.absoluteFill, flow.porous, flow.clipped]}
       {...opensForKeyboard}
     >
-      <BottomSheet
-        ref={sheet}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        animateOnMount={false}
-        animationConfigs={SPRING}
-        enableDynamicSizing={false}
-        snapPoints={snapPoints}
-        // Leaves the clipping to the view around it.
-        detached={Platform.OS === 'web'}
-        topInset={props.topInset}
-        backgroundComponent={Backing}
-        handleComponent={Grabber}
-        onAnimate={(from, to) => from >= 0 && from !== to && hapticTick()}
-      >
-        {props.title}
-        <BottomSheetFlatList {...props.list} />
-      </BottomSheet>
+      <TitleContext value={props.title}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animateOnMount={false}
+          animationConfigs={SPRING}
+          enableDynamicSizing={false}
+          snapPoints={snapPoints}
+          // Leaves the clipping to the view around it.
+          detached={Platform.OS === 'web'}
+          topInset={props.topInset}
+          backgroundComponent={Backing}
+          handleComponent={Grabber}
+          onAnimate={(from, to) => from >= 0 && from !== to && hapticTick()}
+        >
+          <BottomSheetFlatList {...props.list} />{' '}
+        </BottomSheet>
+      </TitleContext>
     </View>
   );
 }

@@ -1,8 +1,8 @@
-import { type ReactNode, useRef } from 'react';
-import { Platform } from 'react-native';
+import { type ReactNode, useId } from 'react';
+import { type GestureResponderEvent, Platform } from 'react-native';
 
-import { motion } from '../../theme/tokens';
 import { Dimming, type DimmingProps } from './_dimming';
+import { isSecondTap } from './_second-tap';
 
 interface Props extends Omit<DimmingProps, 'onPress'> {
   /** Leave it out only for a surface that repeats a named control inside it. */
@@ -17,19 +17,15 @@ export function Tappable({
   onPress,
   ...rest
 }: Props): ReactNode {
-  const pressedAt = useRef(-Infinity);
+  const control = useId();
   const isNamed = label !== undefined;
   const isHarmlessTwice = role === 'tab' || role === 'radio';
 
   // VoiceOver has no trait for a tab, and would not call it a control.
   const spokenRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
 
-  function press(): void {
-    const now = performance.now();
-    if (!isHarmlessTwice && now - pressedAt.current < motion.doubleTapMs)
-      return;
-    pressedAt.current = now;
-    onPress();
+  function press(event?: GestureResponderEvent): void {
+    if (isHarmlessTwice || !isSecondTap(control, event?.nativeEvent)) onPress();
   }
 
   return (

@@ -18,7 +18,7 @@ const STOPS = [
   stop('1001677', 'U St NW & 14 St NW', 2000),
   stop('1001691', '14th St NW & U St NW', 1900),
   stop('1002500', '14 St NW & Upshur St NW', 100),
-  stop('3000140', '140 Av & U St', 50),
+  stop('3000140', '114 Av & U St', 50),
 ];
 const found = (typed) =>
   searchStops(STOPS, typed, DOWNTOWN).map(({ stopId }) => stopId);

@@ -9,7 +9,7 @@ export interface Viewpoint {
 export const SCALE = {
   station: 1,
   stop: 1.6,
-  opening: 2,
+  opening: 2.3,
   /** Beyond this, pins would lie in a heap. */
   farthestPins: 4.5,
   /** Beyond this, even one pin a station is too many, and they become dots. */

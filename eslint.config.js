@@ -6,7 +6,7 @@ const globals = require('globals');
 const FEATURES = ['alerts', 'map', 'more', 'bus', 'rail'];
 const BASE_FEATURES = ['bus', 'rail'];
 const TOP_DOWN = ['app', 'wiring', 'features', 'transit', 'core'];
-const TESTS = ['**/*.test.*', 'test/**'];
+const TESTS = ['**/*.test.*', 'test/**', 'bench/**'];
 
 const zones = [
   { target: 'src', from: ['dev', 'test', 'scripts'] },
@@ -81,7 +81,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', 'scripts/**', 'dev/**', 'bench/**', ...TESTS],
+    files: ['*.js', 'scripts/**', 'dev/**', ...TESTS],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ]);

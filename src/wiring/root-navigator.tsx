@@ -1,6 +1,12 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  Slot,
+  Stack,
+  ThemeProvider,
+} from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
@@ -29,6 +35,7 @@ export function RootNavigator(): ReactNode {
     useCore().activity.store,
     (state) => state.isPaused
   );
+  const hasDrawn = useDeferredValue(true, false);
   const navigationTheme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colours.ground } };
@@ -43,10 +50,10 @@ export function RootNavigator(): ReactNode {
         aria-hidden={isPaused}
         style={[flow.fill, isPaused && flow.unseen]}
       >
-        <BareStack />
+        <Slot />{' '}
       </View>
       {isPaused && <PausedScreen />}
-      <ToastHost />
+      {hasDrawn && <ToastHost />}
     </ThemeProvider>
   );
 }

@@ -63,6 +63,7 @@ test('the sheet opens by a drag, and for the keyboard', async ({
   await app.seesButton('Expand or collapse the list');
   await app.drag(app.text('67 stops here'), 0, -300);
   await expect.poll(titleTop).toBeLessThan(400);
+  await app.pass(2);
   await app.control('Search all stops').focus();
   await page.keyboard.press('Tab');
   await expect.poll(titleTop).toBeLessThan(100);

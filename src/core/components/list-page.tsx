@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useRef,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { gap } from '../theme/tokens';
@@ -27,6 +33,11 @@ interface Props<Item> {
 export function ListPage<Item>(props: Props<Item>): ReactNode {
   const list = useRef<FlatList<Item>>(null);
   const hasScrolled = useRef(false);
+  // A new subject draws one screenful first, however many rows were mounted.
+  const items =
+    useDeferredValue(props.subject) === props.subject
+      ? props.items
+      : props.items.slice(0, SHORT_WINDOW.initialNumToRender);
   useEffect(() => {
     if (!hasScrolled.current) return;
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -44,7 +55,7 @@ export function ListPage<Item>(props: Props<Item>): ReactNode {
             hasScrolled.current = nativeEvent.contentOffset.y > 0;
           }}
           contentContainerStyle={[scroll.contentContainerStyle, styles.joined]}
-          data={props.items}
+          data={items}
           keyExtractor={props.keyOf}
           renderItem={({ item, index }) => props.renderItem(item, index)}
           ListHeaderComponent={lead && <View style={styles.lead}>{lead}</View>}

@@ -15,12 +15,14 @@ import { Notice } from '../components/notice';
 import { Page, PageFrame } from '../components/page';
 import { useCore } from '../core-module';
 import { text } from '../i18n/en';
+import { flow } from '../theme/flow';
 import { motion } from '../theme/tokens';
 import type { Favourites } from './favourites';
 import type { ListProbe } from './use-cards-in-view';
 
 /** The cards of the first frame. The rest follow once these are drawn. */
-const FIRST_CARDS = 3;
+const FIRST_CARDS = 2;
+const LONG_LIST = 7;
 
 interface Props<Item> {
   readonly favourites: Favourites<Item>;
@@ -46,10 +48,12 @@ export function FavouritesPage<Item>({
   const problem =
     status === 'unreadable' || status === 'newer' ? text.storage[status] : null;
 
+  const isLong = items.length > LONG_LIST;
   const renderItem = useCallback(
     (item: Item) => (
       <View
         key={idOf(item)}
+        style={isLong && flow.lazy}
         onLayout={({ nativeEvent }) =>
           probe?.onCardHeight(idOf(item), nativeEvent.layout.height)
         }
@@ -57,7 +61,7 @@ export function FavouritesPage<Item>({
         {renderCard(item)}
       </View>
     ),
-    [idOf, probe, renderCard]
+    [idOf, isLong, probe, renderCard]
   );
 
   // A new scroller starts at its top, and sends no event to say so.

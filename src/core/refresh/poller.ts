@@ -100,15 +100,21 @@ export function createPoller<Data>(options: Options<Data>): Poller {
     if (next < Infinity) timer = setTimeout(review, next - now);
   }
 
+  /** A screen that has just come into view is drawn before it makes calls. */
+  function reviewSoon(): void {
+    clearTimeout(timer);
+    timer = setTimeout(review);
+  }
+
   return {
     review,
     isWatched: (key) => watched().includes(key),
     watch(watch) {
       watches.add(watch);
-      review();
+      reviewSoon();
       return () => {
         watches.delete(watch);
-        review();
+        reviewSoon();
       };
     },
     hurry(choose) {

@@ -35,6 +35,14 @@ export const flow = StyleSheet.create({
   clipped: {
     overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden',
   },
+  /** A browser leaves it out of layout while it is far off the screen. */
+  lazy: Platform.select<object>({
+    web: {
+      contentVisibility: 'auto',
+      containIntrinsicHeight: `auto ${size.typicalCard}px`,
+    },
+    default: {},
+  }),
   /** Lets touches through to whatever lies beneath its children. */
   porous: { pointerEvents: 'box-none' },
 });

@@ -13,6 +13,20 @@ export const twinPlace = z.object({
 });
 export type TwinPlace = Readonly<z.infer<typeof twinPlace>>;
 
+const nameIndexes = new WeakMap<readonly BusStop[], Map<string, BusStop[]>>();
+
+function namesakes({ name }: BusStop, stops: readonly BusStop[]): BusStop[] {
+  let index = nameIndexes.get(stops);
+  if (!index) {
+    index = new Map();
+    for (const stop of stops) {
+      if (!index.get(stop.name)?.push(stop)) index.set(stop.name, [stop]);
+    }
+    nameIndexes.set(stops, index);
+  }
+  return index.get(name) ?? [];
+}
+
 /**
  * Where a stop lies among those that share its name. It says nothing of which
  * way the buses go: positions get that wrong at one stop in fifty.
@@ -21,10 +35,9 @@ export function placeAmongTwins(
   stop: BusStop,
   stops: readonly BusStop[]
 ): TwinPlace | undefined {
-  const others = stops
+  const others = namesakes(stop, stops)
     .filter(
       (other) =>
-        other.name === stop.name &&
         other.stopId !== stop.stopId &&
         metresBetween(stop, other) <= SAME_PLACE_M
     )

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Card } from '@/core/components/card';
@@ -44,6 +44,7 @@ function StopDetail({ stopId }: { readonly stopId: string }): ReactNode {
     due.map((bus) => bus.routeId)
   );
 
+  const hasDrawnBuses = useDeferredValue(true, false);
   const isRetired = reading.freshness === 'gone';
 
   if (isRetired && !stop) {
@@ -85,7 +86,7 @@ function StopDetail({ stopId }: { readonly stopId: string }): ReactNode {
           {isRetired && saved && <RetiredActions stop={saved} />}
         </Card>
       </Section>
-      <IncidentSection feed={incidents} on={routes} />
+      {hasDrawnBuses && <IncidentSection feed={incidents} on={routes} />}
     </Page>
   );
 }

@@ -31,20 +31,26 @@ export function useFeedData<Data>(
   return useStore(feed.store, (all) => all.get(key)?.snapshot?.data);
 }
 
-/** A plain value that follows both a feed and the clock. */
-export function useFeedValue<
-  Data,
-  Value extends string | number | boolean | undefined,
->(feed: Feed<Data>, read: () => Value): Value {
+/** Subscribes to both a feed and the clock. */
+export function useFeedAndClock<Data>(
+  feed: Feed<Data>
+): (listener: () => void) => () => void {
   const { onTick } = useCore().activity;
-  const subscribe = useCallback(
+  return useCallback(
     (listener: () => void) => {
       const stops = [feed.store.subscribe(listener), onTick(listener)];
       return () => stops.forEach((stop) => stop());
     },
     [feed, onTick]
   );
-  return useSyncExternalStore(subscribe, read);
+}
+
+/** A plain value that follows both a feed and the clock. */
+export function useFeedValue<
+  Data,
+  Value extends string | number | boolean | undefined,
+>(feed: Feed<Data>, read: () => Value): Value {
+  return useSyncExternalStore(useFeedAndClock(feed), read);
 }
 
 export interface ShownReading<Data> {

@@ -13,8 +13,9 @@ import { themedStyles } from '../theme/theme';
 import { gap, size, type } from '../theme/tokens';
 import { SECOND } from '../time/units';
 import type { Feed } from './feed';
-import { useFeedValue, useSummary } from './hooks';
+import { useFeedAndClock, useSummary } from './hooks';
 import type { Summary } from './reading';
+import { TickingText } from './ticking-text';
 
 /** A hidden screen's age moves in long steps, rounded up. */
 const HIDDEN_STEP_SEC = 30;
@@ -27,12 +28,12 @@ interface Props<Data> {
 
 function Age<Data>({ feed, keys }: Props<Data>): ReactNode {
   const step = useIsFocused() ? 1 : HIDDEN_STEP_SEC;
-  const seconds = useFeedValue(feed, () => {
+  function read(): string {
     const live = keys.filter((key) => feed.freshness(key) === 'live');
     const oldest = Math.floor(Math.max(0, ...live.map(feed.ageMs)) / SECOND);
-    return Math.ceil(oldest / step) * step;
-  });
-  return text.freshness.updated(seconds);
+    return text.freshness.updated(Math.ceil(oldest / step) * step);
+  }
+  return <TickingText subscribe={useFeedAndClock(feed)} read={read} />;
 }
 
 /** "Updated 8s ago", or why not. A tap refreshes. */

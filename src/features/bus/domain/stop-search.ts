@@ -29,6 +29,7 @@ export function searchStops(
   const asOne = needed.map(({ code }) => code).join('');
   const byCode: BusStop[] = [];
   const whole: BusStop[] = [];
+  const butForExtras: BusStop[] = [];
   const begun: BusStop[] = [];
 
   for (const stop of stops) {
@@ -43,13 +44,15 @@ export function searchStops(
           (word.isRoute && routes.some((route) => route.startsWith(word.code)))
       )
     ) {
-      const isWhole = words.every(
-        (word) => word.whole.test(name) || routes.includes(word.code)
+      const hasAll = (some: typeof words): boolean =>
+        some.every(
+          (word) => word.whole.test(name) || routes.includes(word.code)
+        );
+      (!hasAll(needed) ? begun : hasAll(words) ? whole : butForExtras).push(
+        stop
       );
-      (isWhole ? whole : begun).push(stop);
     }
   }
-  return byCode.length > 0
-    ? nearestFirst(byCode, origin)
-    : nearestFirst(whole, origin).concat(nearestFirst(begun, origin));
+  const bestFirst = byCode.length > 0 ? [byCode] : [whole, butForExtras, begun];
+  return bestFirst.flatMap((tier) => nearestFirst(tier, origin));
 }

@@ -33,20 +33,28 @@ const libraries = Object.keys(dependencies).map((name) => {
 
 const distinct = (values: string[]): string[] => [...new Set(values)].sort();
 
-writeTable(
-  'src/features/more/data/licences.json',
-  distinct(libraries.map((each) => each.licence)).map((licence) => {
-    const own = libraries.filter((each) => each.licence === licence);
-    return {
-      licence,
-      terms: own.find((each) => each.terms)?.terms ?? '',
-      packages: distinct(own.map((each) => each.notice)).map((notice) => ({
-        notice,
-        names: own
-          .filter((each) => each.notice === notice)
-          .map((each) => each.name)
-          .join(', '),
-      })),
-    };
-  })
-);
+const NOT_SHIPPED = {
+  phone: ['maplibre-gl', 'react-dom', 'react-native-web'],
+  browser: ['react-native-maps'],
+};
+
+for (const [platform, left] of Object.entries(NOT_SHIPPED)) {
+  const shipped = libraries.filter(({ name }) => !left.includes(name));
+  writeTable(
+    `src/features/more/data/licences-${platform}.json`,
+    distinct(shipped.map((each) => each.licence)).map((licence) => {
+      const own = shipped.filter((each) => each.licence === licence);
+      return {
+        licence,
+        terms: own.find((each) => each.terms)?.terms ?? '',
+        packages: distinct(own.map((each) => each.notice)).map((notice) => ({
+          notice,
+          names: own
+            .filter((each) => each.notice === notice)
+            .map((each) => each.name)
+            .join(', '),
+        })),
+      };
+    })
+  );
+}

@@ -11,7 +11,7 @@ import { TitleSlab } from '@/core/components/title-slab';
 import { Words } from '@/core/components/words';
 import { flow } from '@/core/theme/flow';
 
-import licences from '../../../data/licences.json';
+import { LICENCES } from '../../../data/licences';
 import { moreText } from '../../en';
 import { paths } from '../../paths';
 
@@ -19,7 +19,7 @@ function Licence({
   licence,
   terms,
   packages,
-}: (typeof licences)[number]): ReactNode {
+}: (typeof LICENCES)[number]): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const label = moreText.about.terms(licence);
   return (
@@ -63,7 +63,7 @@ export function LicencesScreen(): ReactNode {
         <TitleSlab title={moreText.about.licencesTitle} parent={paths.about} />
       }
     >
-      {licences.map((each) => (
+      {LICENCES.map((each) => (
         <Licence key={each.licence} {...each} />
       ))}
     </Page>

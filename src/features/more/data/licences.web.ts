@@ -1,0 +1,1 @@
+export { default as LICENCES } from './licences-browser.json';

@@ -50,7 +50,7 @@ export function RootNavigator(): ReactNode {
         aria-hidden={isPaused}
         style={[flow.fill, isPaused && flow.unseen]}
       >
-        <Slot />{' '}
+        <Slot />
       </View>
       {isPaused && <PausedScreen />}
       {hasDrawn && <ToastHost />}

@@ -56,7 +56,7 @@ export function WideButton({
   );
 }
 
-const useStyles = themedStyles((colours, { isCramped }) => ({
+const useStyles = themedStyles((colours, { isCramped, hasLargeText }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -70,7 +70,7 @@ const useStyles = themedStyles((colours, { isCramped }) => ({
   compact: {
     minHeight: size.touch,
     flexGrow: 1,
-    flexBasis: isCramped ? '100%' : '40%',
+    flexBasis: hasLargeText ? '100%' : isCramped ? 'auto' : '40%',
   },
   brand: { backgroundColor: colours.brand },
   card: { backgroundColor: colours.card },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { flow } from '../theme/flow';
-import { themedStyles } from '../theme/theme';
+import { themedStyles, useTheme } from '../theme/theme';
 import { gap, radius, size } from '../theme/tokens';
 import { type Action, WideButton } from './buttons';
 import { Glyph, type Icon } from './glyph';
@@ -26,6 +26,7 @@ export function EmptyState({
   actions = [],
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const { isCramped } = useTheme();
   const ring = [styles.ring, isProblem && styles.problemRing];
   return (
     <View style={styles.state}>
@@ -35,7 +36,7 @@ export function EmptyState({
             <Glyph
               icon={icon}
               tone={isProblem ? 'caution' : 'onBrand'}
-              step="hero"
+              step={isCramped ? 'l' : 'hero'}
             />
           </View>
         </View>
@@ -68,22 +69,22 @@ const useStyles = themedStyles((colours, { isCramped }) => ({
     width: '100%',
     maxWidth: size.panel,
     gap: gap.m,
-    paddingTop: isCramped ? gap.m : gap.l * 2,
+    paddingTop: isCramped ? 0 : gap.l * 2,
     paddingBottom: gap.m,
     paddingHorizontal: isCramped ? 0 : gap.l,
   },
   ring: {
     alignSelf: 'center',
-    padding: gap.gutter,
+    padding: isCramped ? gap.xs : gap.gutter,
     borderRadius: radius.round,
     backgroundColor: colours.halo,
   },
   core: {
-    padding: gap.l + gap.hair,
+    padding: isCramped ? gap.m : gap.l + gap.hair,
     borderRadius: radius.round,
     backgroundColor: colours.brand,
   },
   problemRing: { backgroundColor: colours.cautionHalo },
   problemCore: { backgroundColor: colours.cautionFill },
-  body: { marginBottom: gap.m },
+  body: { marginBottom: isCramped ? 0 : gap.m },
 }));

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { text } from '../i18n/en';
@@ -34,13 +34,24 @@ interface Props {
 }
 
 export function SearchField({ label, value, onChange }: Props): ReactNode {
+  const { colours, hasLargeText } = useTheme();
+  const [hasFocus, setFocus] = useState(false);
   return (
-    <Frost shape="button" style={[flow.row, styles.search]}>
+    <Frost
+      shape="button"
+      style={[
+        flow.row,
+        styles.search,
+        hasFocus && [styles.ring, { outlineColor: colours.on }],
+      ]}
+    >
       <Glyph icon={Search} tone="quiet" step="m" />
       <TextField
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? text.action.search : label}
+        onFocus={() => setFocus(true)}
+        onBlur={() => setFocus(false)}
         value={value}
         onChangeText={onChange}
         maxLength={LONGEST_SEARCH}
@@ -48,7 +59,7 @@ export function SearchField({ label, value, onChange }: Props): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        style={flow.fill}
+        style={[flow.fill, styles.ringless]}
       />
       {value !== '' && (
         <Tappable
@@ -65,6 +76,12 @@ export function SearchField({ label, value, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   input: { minWidth: 0, minHeight: size.touch },
+  ring: {
+    outlineStyle: 'solid',
+    outlineWidth: gap.hair,
+    outlineOffset: -gap.hair,
+  },
+  ringless: { outlineStyle: 'solid', outlineWidth: 0 },
   search: {
     minHeight: size.field,
     paddingLeft: gap.gutter,

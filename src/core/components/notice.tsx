@@ -12,17 +12,12 @@ import { Words } from './words';
 interface Props {
   readonly tone: 'caution' | 'danger' | 'quiet';
   readonly icon?: Icon;
-  readonly lines?: number;
+
   readonly children: string;
 }
 
 /** A tinted line that qualifies the data around it. */
-export function Notice({
-  tone,
-  icon = Info,
-  lines,
-  children,
-}: Props): ReactNode {
+export function Notice({ tone, icon = Info, children }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.notice, styles[tone]]}>
@@ -30,7 +25,7 @@ export function Notice({
       <Words
         look="noteStrong"
         tone={tone}
-        numberOfLines={lines}
+
         style={flow.fill}
       >
         {children}

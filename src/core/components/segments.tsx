@@ -32,7 +32,8 @@ export function Segments<Key extends string>(props: Props<Key>): ReactNode {
         style={[
           flow.centre,
           styles.face,
-          key === props.chosen && styles.chosen,
+          key === props.chosen &&
+            (props.floating ? styles.tinted : styles.chosen),
         ]}
       >
         <Words look="control">{props.labels[key]}</Words>
@@ -61,6 +62,7 @@ const useStyles = themedStyles((colours, { isCramped }) => ({
     padding: gap.xs - 1,
   },
   face: { flexGrow: 1, paddingHorizontal: gap.s, borderRadius: radius.slab },
+  tinted: { backgroundColor: colours.tint },
   chosen: {
     backgroundColor: colours.raised,
     boxShadow: `0 1px 4px ${colours.shadow}, 0 0 1px ${colours.edge}`,

@@ -37,7 +37,7 @@ export function TitleSlab({
       <Words look={isInner ? innerLook : 'title'} role="heading">
         {title}
       </Words>
-      {children}
+      {!hasLargeText && children}
     </View>
   );
 
@@ -55,13 +55,14 @@ export function TitleSlab({
         {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
       </View>
       {isStacked && words}
+      {hasLargeText && children}
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   slab: {
-    gap: gap.s,
+    gap: gap.hair,
     padding: gap.gutter,
     borderRadius: radius.slab,
     backgroundColor: colours.slab,

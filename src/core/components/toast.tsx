@@ -39,8 +39,8 @@ function drawToast({
 }: ToastConfigParams<{ readonly action?: ToastAction }>): ReactNode {
   if (!isVisible) return null;
   return (
-    <Frost shape="callout" role="alert" style={[flow.row, styles.toast]}>
-      <Words look="strong" style={[flow.fill, flow.padded]}>
+    <Frost shape="sheet" role="alert" style={[flow.row, styles.toast]}>
+      <Words look="strong" style={[flow.shrink, flow.padded]}>
         {text1}
       </Words>
       {action && (
@@ -78,10 +78,10 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   toast: {
-    width: '92%',
     maxWidth: size.panel,
     minHeight: size.field,
-    paddingHorizontal: gap.gutter,
+    marginHorizontal: gap.l,
+    paddingHorizontal: gap.l,
   },
   action: { minWidth: size.touch, minHeight: size.touch },
 });

@@ -12,7 +12,7 @@ import { themedStyles } from '../theme/theme';
 import { face, type Look, type } from '../theme/tokens';
 
 /** Titles start large, so they grow less, as they do on both platforms. */
-const TITLE_GROWTH = 0.4;
+const TITLE_GROWTH = 0.65;
 
 interface Props extends TextProps {
   readonly look?: Look;

@@ -10,6 +10,7 @@ export const text = {
     clearSearch: 'Clear search',
     close: 'Close',
     refresh: 'Refresh',
+    search: 'Search',
     tryAgain: 'Try again',
     undo: 'Undo',
   },

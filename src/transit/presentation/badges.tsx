@@ -69,7 +69,8 @@ const useStyles = themedStyles((colours, { textScale }) => ({
   badge: {
     minWidth: BADGE_WIDTH,
     overflow: 'hidden',
-    padding: gap.xs + 1,
+    paddingVertical: gap.xs + 1,
+    paddingHorizontal: (gap.xs + 1) * textScale,
     borderRadius: radius.tag,
     textAlign: 'center',
     backgroundColor: colours.solid,

@@ -100,7 +100,7 @@ export function SpringSheet<Item>({ ref, ...props }: Props<Item>): ReactNode {
           handleComponent={Grabber}
           onAnimate={(from, to) => from >= 0 && from !== to && hapticTick()}
         >
-          <BottomSheetFlatList {...props.list} />{' '}
+          <BottomSheetFlatList {...props.list} />
         </BottomSheet>
       </TitleContext>
     </View>

@@ -10,7 +10,7 @@ export const alertsText = {
   },
   unknown: {
     title: 'Alerts could not be checked',
-    body: 'There may be some. Curbclock keeps trying while this screen is open.',
+    body: 'Service may be disrupted. Curbclock keeps trying while this screen is open.',
   },
   noStations: {
     title: 'No favourite stations yet',

@@ -13,7 +13,7 @@ export const SCALE = {
   /** Beyond this, pins would lie in a heap. */
   farthestPins: 4.5,
   /** Beyond this, even one pin a station is too many, and they become dots. */
-  stationDots: 22,
+  stationDots: 12,
 } as const;
 
 export function middleOf(points: readonly Point[]): Point | undefined {

@@ -23,7 +23,7 @@ export const moreText = {
     confirmClear: {
       title: 'Clear all favourites?',
       message:
-        'Your saved stations and stops go, with their nicknames and saved times. This cannot be undone.',
+        'This removes your stations and stops, with their nicknames and saved times. It cannot be undone.',
       action: 'Clear all',
     },
     cleared: 'Favourites cleared',

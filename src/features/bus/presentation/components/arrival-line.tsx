@@ -42,10 +42,10 @@ export function arrivalSentence({
 
 export const ArrivalLine = memo(function ArrivalLine(props: Props): ReactNode {
   const styles = useStyles();
-  const { isCramped } = useTheme();
+  const { hasLargeText } = useTheme();
   const { heading, destination } = splitDirection(props.directionText);
   const where = (
-    <View style={isCramped ? styles.ownLine : flow.fill}>
+    <View style={hasLargeText ? styles.ownLine : flow.fill}>
       {heading && (
         <Words look="note" tone="quiet" style={styles.heading}>
           {busText.arrival.heading(heading)}
@@ -62,25 +62,32 @@ export const ArrivalLine = memo(function ArrivalLine(props: Props): ReactNode {
       aria-label={arrivalSentence(props)}
       style={styles.line}
     >
-      {isCramped && where}
+      {hasLargeText && where}
       <RouteBadge route={props.routeId} />
-      {!isCramped && where}
-      <WaitChip minutes={props.next} isOld={props.asOf !== undefined} />
-      <Words look="aside" tone="quiet" tabular style={styles.later}>
-        {props.later.join(', ')}
-      </Words>
+      {!hasLargeText && where}
+      <View style={styles.times}>
+        <WaitChip minutes={props.next} isOld={props.asOf !== undefined} />
+        <Words look="aside" tone="quiet" tabular style={styles.later}>
+          {props.later.join(', ')}
+        </Words>
+      </View>
     </Ruled>
   );
 }, isEqual);
 
-const useStyles = themedStyles((_, { isCramped, textScale }) => ({
+const useStyles = themedStyles((_, { isCramped, hasLargeText, textScale }) => ({
   line: {
     flexDirection: 'row',
-    flexWrap: isCramped ? 'wrap' : 'nowrap',
-    alignItems: 'center',
+    flexWrap: hasLargeText ? 'wrap' : 'nowrap',
+    alignItems: hasLargeText ? 'baseline' : 'center',
     columnGap: gap.s + gap.hair,
     rowGap: gap.xs,
     paddingVertical: gap.s,
+  },
+  times: {
+    flexDirection: isCramped ? 'column' : 'row',
+    alignItems: 'center',
+    columnGap: gap.s + gap.hair,
   },
   ownLine: { width: '100%' },
   heading: { marginBottom: -gap.hair },

@@ -1,13 +1,17 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Notice } from '@/core/components/notice';
+import { Glyph } from '@/core/components/glyph';
 import { Tappable } from '@/core/components/tappable';
 import { Words } from '@/core/components/words';
 import { text } from '@/core/i18n/en';
 import { useReading } from '@/core/refresh/hooks';
-import { gap, size } from '@/core/theme/tokens';
+import { flow } from '@/core/theme/flow';
+import { themedStyles } from '@/core/theme/theme';
+import { gap, radius, size } from '@/core/theme/tokens';
 import { incidentsOn } from '@/transit/domain/incidents';
 import type { Incident } from '@/transit/domain/models';
 import { transitText } from '@/transit/presentation/en';
@@ -27,6 +31,7 @@ interface LineProps extends Props {
 }
 
 function AlertLine({ incident, routes, asOf }: LineProps): ReactNode {
+  const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   const { line, untyped } = transitText.incident;
   const named = incident.affected.filter((route) => routes.includes(route));
@@ -36,29 +41,42 @@ function AlertLine({ incident, routes, asOf }: LineProps): ReactNode {
   );
 
   return (
-    <>
+    <View style={styles.alert}>
       <Tappable
         label={summary}
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
-        style={styles.line}
+        style={[flow.row, styles.line]}
       >
-        <Notice tone="caution" icon={TriangleAlert} lines={1}>
+        <Glyph icon={TriangleAlert} tone="caution" />
+        <Words
+          look="noteStrong"
+          tone="caution"
+          numberOfLines={1}
+          style={flow.fill}
+        >
           {summary}
-        </Notice>
+        </Words>
+        <Glyph
+          icon={isOpen ? ChevronUp : ChevronDown}
+          tone="caution"
+          step="xs"
+        />
       </Tappable>
       {isOpen && (
-        <LinkedText style={styles.below}>{incident.description}</LinkedText>
+        <LinkedText style={styles.whole}>{incident.description}</LinkedText>
       )}
-    </>
+    </View>
   );
 }
 
 /** One line for each alert on these routes. A tap opens it in full. */
 export function RouteAlerts({ routes }: Props): ReactNode {
+  const styles = useStyles();
   const { data = [], asOf } = useReading(useBus().incidents);
   const incidents = incidentsOn(data, routes);
   const unlisted = incidents.length - LINES_ON_A_CARD;
+
   if (incidents.length === 0) return null;
   return (
     <View style={styles.alerts}>
@@ -66,7 +84,7 @@ export function RouteAlerts({ routes }: Props): ReactNode {
         <AlertLine key={incident.id} {...{ incident, routes, asOf }} />
       ))}
       {unlisted > 0 && (
-        <Words look="noteStrong" tone="caution" style={styles.below}>
+        <Words look="noteStrong" tone="caution">
           {transitText.incident.more(unlisted)}
         </Words>
       )}
@@ -74,8 +92,9 @@ export function RouteAlerts({ routes }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  alerts: { paddingBottom: gap.xs },
-  line: { minHeight: size.touch, paddingVertical: gap.xs },
-  below: { padding: gap.xs },
-});
+const useStyles = themedStyles((colours) => ({
+  alerts: { gap: gap.s, paddingBottom: gap.s },
+  alert: { borderRadius: radius.slab, backgroundColor: colours.cautionFill },
+  line: { gap: gap.s, minHeight: size.touch, paddingHorizontal: gap.m },
+  whole: { paddingHorizontal: gap.m, paddingBottom: gap.m },
+}));

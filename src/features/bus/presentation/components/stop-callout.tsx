@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { WideButton } from '@/core/components/buttons';
 import { CalloutHeading } from '@/core/components/callout-heading';
@@ -12,6 +12,8 @@ import { dotted, spoken } from '@/core/i18n/grammar';
 import { useReading, useWatch } from '@/core/refresh/hooks';
 import { TroubleNotice } from '@/core/refresh/trouble-notice';
 import { flow } from '@/core/theme/flow';
+import { useTheme } from '@/core/theme/theme';
+import { gap } from '@/core/theme/tokens';
 import type { BusStop } from '@/transit/domain/models';
 import { links } from '@/transit/presentation/links';
 
@@ -27,6 +29,7 @@ export function StopCallout({ stop }: { readonly stop: BusStop }): ReactNode {
   const { isSaved, hint, toggle } = useSaveableStop(stop);
   useWatch(arrivals, { onScreen: [stop.stopId] });
   const reading = useReading(arrivals, stop.stopId);
+  const { isCramped } = useTheme();
   const number = busText.stopNumber(stop.stopId);
 
   return (
@@ -45,8 +48,8 @@ export function StopCallout({ stop }: { readonly stop: BusStop }): ReactNode {
           </Words>
         )}
       </CalloutHeading>
-      <View style={flow.tightStack}>
-        <ArrivalList reading={reading} mostRows={2} />
+      <View style={[flow.tightStack, isCramped && styles.buttonFirst]}>
+        <ArrivalList reading={reading} mostRows={isCramped ? 1 : 2} />
         <TroubleNotice state={reading.freshness} />
         <WideButton
           label={isSaved ? text.favourites.remove : text.favourites.add}
@@ -58,3 +61,7 @@ export function StopCallout({ stop }: { readonly stop: BusStop }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttonFirst: { flexDirection: 'column-reverse', gap: 0, marginTop: -gap.xs },
+});

@@ -75,7 +75,7 @@ export const helpTopics: Readonly<Record<HelpKey, HelpTopic>> = {
         body: 'Green is soon and orange is a long wait. Grey means that the time is old.',
       },
       {
-        heading: 'The right side of the street',
+        heading: 'Which side of the street?',
         body: 'Stops across the street from each other often share a name. Each has its own seven-digit number, printed on its sign as the Stop ID. Search for that number and you have the right one.',
       },
       {
@@ -107,7 +107,7 @@ export const helpTopics: Readonly<Record<HelpKey, HelpTopic>> = {
         body: 'Elevator and escalator outages are listed for your favourite stations. To check any other, tap the arrow beside it in the station list.',
       },
       {
-        heading: 'No report is not a promise',
+        heading: 'Some outages go unreported',
         body: 'A unit can be out before it is reported. Reports may not cover Potomac Yard, or the Silver Line from Reston Town Center to Ashburn.',
       },
     ],
@@ -159,7 +159,7 @@ export const helpTopics: Readonly<Record<HelpKey, HelpTopic>> = {
         body: 'Italics mean an estimate: the last time received, less the minutes since. It cannot know of a new delay. After 30 minutes a card says “No recent data”.',
       },
       {
-        heading: 'Buses stand still',
+        heading: 'Bus times don’t count down',
         picture: 'oldBus',
         body: 'Traffic is too uneven to guess at. Bus times turn grey and say when they were received.',
       },

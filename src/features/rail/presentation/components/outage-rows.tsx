@@ -36,13 +36,13 @@ export function OutageRows({
       <GlyphRow
         tone="dangerFill"
         icon={isElevator(outage) ? Elevator : Escalator}
-        title={`${words.unit[outage.unitType]} ${outage.unitName}`}
+        title={outage.location || words.unit[outage.unitType]}
         notes={[
-          outage.location,
           dotted(
-            outage.symptom,
-            outage.outSince && words.since(agencyDay(outage.outSince, now))
+            `${words.unit[outage.unitType]} ${outage.unitName}`,
+            outage.symptom
           ),
+          outage.outSince ? words.since(agencyDay(outage.outSince, now)) : '',
           returnText(outage, now),
         ]}
       />

@@ -13,6 +13,7 @@ import { TitleSlab } from '@/core/components/title-slab';
 import { AS_EXTRA, useReading, useWatch } from '@/core/refresh/hooks';
 import { TroubleNotice } from '@/core/refresh/trouble-notice';
 import { UpdatedLine } from '@/core/refresh/updated-line';
+import { useTheme } from '@/core/theme/theme';
 import { IncidentSection } from '@/transit/presentation/incident-section';
 import { links } from '@/transit/presentation/links';
 
@@ -44,6 +45,7 @@ function StopDetail({ stopId }: { readonly stopId: string }): ReactNode {
     due.map((bus) => bus.routeId)
   );
 
+  const { isCramped } = useTheme();
   const hasDrawnBuses = useDeferredValue(true, false);
   const isRetired = reading.freshness === 'gone';
 
@@ -62,6 +64,9 @@ function StopDetail({ stopId }: { readonly stopId: string }): ReactNode {
     );
   }
 
+  const switches = saved && !isRetired && (
+    <RouteSwitches stopId={stopId} routes={routes} />
+  );
   const header = (
     <>
       <StopTitle stopId={stopId} stop={stop} reading={reading} />
@@ -75,7 +80,7 @@ function StopDetail({ stopId }: { readonly stopId: string }): ReactNode {
   return (
     <Page header={header} pullable>
       {stop && <StopActions stopId={stopId} canRename={saved !== undefined} />}
-      {saved && !isRetired && <RouteSwitches stopId={stopId} routes={routes} />}
+      {!isCramped && switches}
       <Section
         title={busText.detail.nextBuses}
         aside={<UpdatedLine feed={arrivals} keys={[stopId]} />}
@@ -86,6 +91,7 @@ function StopDetail({ stopId }: { readonly stopId: string }): ReactNode {
           {isRetired && saved && <RetiredActions stop={saved} />}
         </Card>
       </Section>
+      {isCramped && switches}
       {hasDrawnBuses && <IncidentSection feed={incidents} on={routes} />}
     </Page>
   );

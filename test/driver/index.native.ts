@@ -27,7 +27,16 @@ const step = (work) =>
   });
 const advance = (ms) => step(() => jest.advanceTimersByTime(ms));
 
+/** A phone crashes on these, and the test renderer would let them pass. */
+const strayText = ({ type, children }) =>
+  type === 'Text'
+    ? []
+    : (children ?? []).flatMap((child) =>
+        typeof child === 'string' ? child : strayText(child)
+      );
+
 async function eventually(check) {
+  expect(strayText({ children: [screen.toJSON() ?? []].flat() })).toEqual([]);
   for (let waited = 0; waited < PATIENCE_MS; waited += 100) {
     try {
       return await check();

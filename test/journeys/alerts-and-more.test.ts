@@ -87,9 +87,19 @@ test('auto-close spares live times, and can be switched off for good', async ({
 test('Help and About are reached from More', async ({ app }) => {
   await app.open('/more');
   await app.tap(/^Help/);
-  await app.tap(/^Offline estimation/);
-  await app.sees('Trains keep counting down');
-  await app.tap('Back');
+  for (const [topic, heading] of Object.entries({
+    Rail: 'Changing trains',
+    Bus: 'Route letters',
+    Alerts: 'Some outages go unreported',
+    Maps: 'Step-free access',
+    More: 'Clear favourites',
+    'Offline estimation': 'Trains keep counting down',
+    'Auto-close': 'Turning it off',
+  })) {
+    await app.tap(new RegExp(`^${topic}, `));
+    await app.sees(heading);
+    await app.tap('Back');
+  }
   await app.tap('Back');
   await app.tap(/^About/);
   await app.sees('Curbclock collects nothing');

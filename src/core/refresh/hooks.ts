@@ -64,12 +64,19 @@ export function useReading<Data>(
   feed: Feed<Data>,
   key = WHOLE
 ): ShownReading<Data> {
-  const data = useFeedData(feed, key);
+  return { data: useFeedData(feed, key), ...useFreshness(feed, key) };
+}
+
+/** A reading without its data, for what need not redraw with each reply. */
+export function useFreshness<Data>(
+  feed: Feed<Data>,
+  key: string
+): Omit<ShownReading<Data>, 'data'> {
   const freshness = useFeedValue(feed, () => feed.freshness(key));
   const oldSince = useStore(feed.store, (all) =>
     freshness === 'live' ? undefined : all.get(key)?.snapshot?.fetchedAt
   );
-  return { data, freshness, asOf: useDayAndTime(oldSince) };
+  return { freshness, asOf: useDayAndTime(oldSince) };
 }
 
 export function useSummary<Data>(

@@ -40,7 +40,10 @@ export function arrivalSentence({
   );
 }
 
-export const ArrivalLine = memo(function ArrivalLine(props: Props): ReactNode {
+/** The part of a row that stays as its minutes change. */
+const Way = memo(function Way(
+  props: Pick<Props, 'routeId' | 'directionText'>
+): ReactNode {
   const styles = useStyles();
   const { hasLargeText } = useTheme();
   const { heading, destination } = splitDirection(props.directionText);
@@ -56,15 +59,24 @@ export const ArrivalLine = memo(function ArrivalLine(props: Props): ReactNode {
   );
 
   return (
+    <>
+      {hasLargeText && where}
+      <RouteBadge route={props.routeId} />
+      {!hasLargeText && where}
+    </>
+  );
+});
+
+export const ArrivalLine = memo(function ArrivalLine(props: Props): ReactNode {
+  const styles = useStyles();
+  return (
     <Ruled
       accessible
       role="listitem"
       aria-label={arrivalSentence(props)}
       style={styles.line}
     >
-      {hasLargeText && where}
-      <RouteBadge route={props.routeId} />
-      {!hasLargeText && where}
+      <Way routeId={props.routeId} directionText={props.directionText} />
       <View style={styles.times}>
         <WaitChip minutes={props.next} isOld={props.asOf !== undefined} />
         <Words look="aside" tone="quiet" tabular style={styles.later}>

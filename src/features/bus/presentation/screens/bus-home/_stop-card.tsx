@@ -1,6 +1,7 @@
 import BusFront from 'lucide-react-native/icons/bus-front';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useCountsAsDisplayed } from '@/core/activity/hooks';
 import { Ruled } from '@/core/components/card';
@@ -8,7 +9,7 @@ import { openScreen } from '@/core/components/open-screen';
 import { Words } from '@/core/components/words';
 import { FavouriteCard } from '@/core/favourites/favourite-card';
 import { spoken } from '@/core/i18n/grammar';
-import { useReading } from '@/core/refresh/hooks';
+import { useFreshness, useReading } from '@/core/refresh/hooks';
 import { isTrouble } from '@/core/refresh/reading';
 import { TroubleNotice } from '@/core/refresh/trouble-notice';
 import { gap } from '@/core/theme/tokens';
@@ -28,21 +29,32 @@ interface Props {
   readonly namesTrouble: boolean;
 }
 
+/** The one part of a card that new times redraw. */
+function Times({ stopId }: { readonly stopId: string }): ReactNode {
+  const reading = useReading(useBus().arrivals, stopId);
+  const { hiddenRoutes } = useStopChoices(stopId);
+  return <ArrivalList reading={reading} hiddenRoutes={hiddenRoutes} />;
+}
+
 export const StopCard = memo(function StopCard({
   stop,
   namesTrouble,
 }: Props): ReactNode {
   const { favourites, arrivals } = useBus();
   const { nickname, hiddenRoutes } = useStopChoices(stop.stopId);
-  const reading = useReading(arrivals, stop.stopId);
+  const reading = useFreshness(arrivals, stop.stopId);
   const hint = useStopHint(stop);
   const routes = shownRoutes(stop.routes, { hiddenRoutes });
   const hiddenCount = stop.routes.length - routes.length;
   const isRetired = reading.freshness === 'gone';
-  const hasRows =
-    reading.data?.predictions.some(
-      (bus) => !hiddenRoutes.includes(bus.routeId)
-    ) ?? false;
+  const hasRows = useStore(
+    arrivals.store,
+    () =>
+      arrivals
+        .data(stop.stopId)
+        ?.predictions.some((bus) => !hiddenRoutes.includes(bus.routeId)) ??
+      false
+  );
   const number = busText.stopNumber(stop.stopId);
   const notes = [nickname && stop.name, !hasRows && stop.twin && hint];
   useCountsAsDisplayed(hasRows && reading.freshness === 'live');
@@ -69,7 +81,7 @@ export const StopCard = memo(function StopCard({
         </>
       }
     >
-      <ArrivalList reading={reading} hiddenRoutes={hiddenRoutes} />
+      <Times stopId={stop.stopId} />
       {namesTrouble && isTrouble(reading.freshness) && (
         <View style={styles.trouble}>
           <TroubleNotice

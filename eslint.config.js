@@ -84,4 +84,6 @@ module.exports = defineConfig([
     files: ['*.js', 'scripts/**', 'dev/**', ...TESTS],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  // These are not type-checked, so nothing else would notice a missing import.
+  { files: TESTS, rules: { 'no-undef': 'error' } },
 ]);

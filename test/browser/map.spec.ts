@@ -53,18 +53,49 @@ test('ten quick pans cost two calls at most, and going back costs none', async (
   expect(areaCalls(agency)).toBe(spent);
 });
 
-test('the sheet opens by a drag, and for the keyboard', async ({
-  app,
-  page,
-}) => {
-  const titleTop = async () =>
-    (await app.text('67 stops here').boundingBox()).y;
-  await app.open('/maps?layer=stops');
-  await app.seesButton('Expand or collapse the list');
-  await app.drag(app.text('67 stops here'), 0, -300);
-  await expect.poll(titleTop).toBeLessThan(400);
-  await app.pass(2);
-  await app.control('Search all stops').focus();
-  await page.keyboard.press('Tab');
-  await expect.poll(titleTop).toBeLessThan(100);
+test.describe('the sheet', () => {
+  const GRABBER = 'Expand or collapse the list';
+  const title = (app) => app.text('67 stops here');
+  const titleTop = (app) =>
+    expect.poll(async () => (await title(app).boundingBox()).y);
+
+  test.beforeEach(async ({ app }) => {
+    await app.open('/maps?layer=stops');
+    await app.seesButton(GRABBER);
+    await expect(title(app)).toBeInViewport();
+    await titleTop(app).toBeGreaterThan(500);
+  });
+
+  test('opens by a drag on its title', async ({ app }) => {
+    await app.drag(title(app), 0, -300);
+    await titleTop(app).toBeLessThan(400);
+  });
+
+  test('opens by a tap, and closes by a drag with its list scrolled', async ({
+    app,
+    page,
+  }) => {
+    const list = page.getByTestId('place-list');
+    await app.tap(GRABBER);
+    await titleTop(app).toBeLessThan(100);
+    await app.pass(2);
+    await app.drag({ x: 200, y: 600 }, 0, -300);
+    await expect
+      .poll(() => list.evaluate((node) => node.scrollTop))
+      .toBeGreaterThan(100);
+    await app.drag(title(app), 0, 560);
+    await titleTop(app).toBeGreaterThan(500);
+  });
+
+  test('opens for the keyboard, with its title before its rows', async ({
+    app,
+    page,
+  }) => {
+    await app.control(GRABBER).focus();
+    await page.keyboard.press('Tab');
+    await expect(app.control('Search all stops')).toBeFocused();
+    await titleTop(app).toBeLessThan(100);
+    await page.keyboard.press('Tab');
+    await expect(page.getByTestId(/^stop-\d/).first()).toBeFocused();
+  });
 });

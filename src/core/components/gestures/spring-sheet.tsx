@@ -2,17 +2,17 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetFlatList,
   useBottomSheet,
+  useBottomSheetGestureHandlers,
 } from '@gorhom/bottom-sheet';
 import {
-  createContext,
   type ReactNode,
   type Ref,
-  use,
   useImperativeHandle,
   useMemo,
   useRef,
 } from 'react';
 import { type FlatListProps, Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { text } from '../../i18n/en';
 import { flow } from '../../theme/flow';
@@ -41,29 +41,43 @@ function Backing({ style }: BottomSheetBackgroundProps): ReactNode {
   return <Frost shape="sheet" style={[style, useStyles().backing]} />;
 }
 
-const TitleContext = createContext<ReactNode>(null);
-
-/** A tap does what dragging does, for those who cannot drag. */
-function Grabber(): ReactNode {
+/**
+ * The grabber and the title. The library's own handle comes after the list for
+ * a keyboard or screen reader. A tap on the grabber does what dragging does.
+ */
+function SheetHead({ children }: { readonly children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { animatedIndex, snapToIndex } = useBottomSheet();
+  const { handleOnStart, handleOnChange, handleOnEnd, handleOnFinalize } =
+    useBottomSheetGestureHandlers().handlePanGestureHandler;
+  const drag = useMemo(
+    () =>
+      Gesture.Pan()
+        .onStart(handleOnStart)
+        .onChange(handleOnChange)
+        .onEnd(handleOnEnd)
+        .onFinalize(handleOnFinalize),
+    [handleOnStart, handleOnChange, handleOnEnd, handleOnFinalize]
+  );
   return (
-    <>
-      <Tappable
-        label={text.resizeSheet}
-        onPress={() =>
-          snapToIndex(Math.round(animatedIndex.get()) === FULL ? 0 : FULL)
-        }
-        style={styles.grabber}
-      >
-        <View style={styles.bar} />
-      </Tappable>
-      {use(TitleContext)}
-    </>
+    <GestureDetector gesture={drag}>
+      <View collapsable={false}>
+        <Tappable
+          label={text.resizeSheet}
+          onPress={() =>
+            snapToIndex(Math.round(animatedIndex.get()) === FULL ? 0 : FULL)
+          }
+          style={styles.grabber}
+        >
+          <View style={styles.bar} />
+        </Tappable>
+        {children}
+      </View>
+    </GestureDetector>
   );
 }
 
-/** A list on a sheet that springs between resting, 60% and full height. */
+/** A list on a sheet that springs between resting, part and full height. */
 export function SpringSheet<Item>({ ref, ...props }: Props<Item>): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   const snapPoints = useMemo(
@@ -83,26 +97,25 @@ export function SpringSheet<Item>({ ref, ...props }: Props<Item>): ReactNode {
       style={[StyleSheet.absoluteFill, flow.porous, flow.clipped]}
       {...opensForKeyboard}
     >
-      <TitleContext value={props.title}>
-        <BottomSheet
-          ref={sheet}
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          animateOnMount={false}
-          animationConfigs={SPRING}
-          enableDynamicSizing={false}
-          snapPoints={snapPoints}
-          // Leaves the clipping to the view around it.
-          detached={Platform.OS === 'web'}
-          topInset={props.topInset}
-          backgroundComponent={Backing}
-          handleComponent={Grabber}
-          onAnimate={(from, to) => from >= 0 && from !== to && hapticTick()}
-        >
-          <BottomSheetFlatList {...props.list} />
-        </BottomSheet>
-      </TitleContext>
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        animateOnMount={false}
+        animationConfigs={SPRING}
+        enableDynamicSizing={false}
+        snapPoints={snapPoints}
+        // Leaves the clipping to the view around it.
+        detached={Platform.OS === 'web'}
+        topInset={props.topInset}
+        backgroundComponent={Backing}
+        handleComponent={null}
+        onAnimate={(from, to) => from >= 0 && from !== to && hapticTick()}
+      >
+        <SheetHead>{props.title}</SheetHead>
+        <BottomSheetFlatList {...props.list} />
+      </BottomSheet>
     </View>
   );
 }
